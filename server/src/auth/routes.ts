@@ -1,0 +1,42 @@
+import { z } from "zod";
+import { userSchema } from "../account/schemas.js";
+import type { Routes } from "../http/route.js";
+
+const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(2000) });
+const tokensSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: "Tokens" });
+
+export const signInResultSchema = tokensSchema
+  .extend({ user: userSchema, isNewUser: z.boolean() })
+  .meta({ id: "SignInResult" });
+
+export const authRoutes = {
+  startEmailSignIn: {
+    method: "post",
+    path: "/auth/email/start",
+    summary: "Send a 6-digit sign-in code",
+    body: z.object({ email: emailSchema }),
+  },
+  verifyEmailCode: {
+    method: "post",
+    path: "/auth/email/verify",
+    summary: "Sign in with a code, creating the account on first use",
+    body: z.object({ email: emailSchema, code: z.string().regex(/^\d{6}$/) }),
+    response: signInResultSchema,
+  },
+  refreshTokens: {
+    method: "post",
+    path: "/auth/refresh",
+    summary: "Exchange a refresh token for new tokens",
+    body: refreshTokenBodySchema,
+    response: tokensSchema,
+  },
+  signOut: {
+    method: "post",
+    path: "/auth/sign-out",
+    summary: "End a session and remove its push token",
+    body: refreshTokenBodySchema,
+  },
+} satisfies Routes;

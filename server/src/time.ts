@@ -1,0 +1,18 @@
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export function addMilliseconds(date: Date, durationMs: number): Date {
+  return new Date(date.getTime() + durationMs);
+}
+
+export function subtractMilliseconds(date: Date, durationMs: number): Date {
+  return new Date(date.getTime() - durationMs);
+}
