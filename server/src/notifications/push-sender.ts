@@ -1,0 +1,28 @@
+import type { devices, notifications } from "../db/schema/notifications.js";
+
+export type PushDevice = Pick<
+  typeof devices.$inferSelect,
+  "token" | "platform" | "apnsEnvironment"
+>;
+
+export interface PushMessage {
+  /** The notification's id. A resend has the same id, and replaces the first push on the device. */
+  id: string;
+  title: string;
+  body: string;
+  data: Pick<typeof notifications.$inferSelect, "type" | "refId">;
+}
+
+export type PushResult =
+  | { status: "accepted" }
+  /** The device token has been invalid since `unregisteredAt`. */
+  | { status: "unregistered"; unregisteredAt: Date }
+  /** The same request would fail again. */
+  | { status: "rejected"; reason: string }
+  /** The same request may succeed later. */
+  | { status: "unavailable"; reason: string; retryAfterMs?: number };
+
+export interface PushSender {
+  /** Sends `message` to one device. A thrown error counts as the result "unavailable". */
+  send(device: PushDevice, message: PushMessage): Promise<PushResult>;
+}
