@@ -34,6 +34,9 @@ export const products = pgTable(
       .array()
       .notNull()
       .default(sql`'{}'::text[]`),
+    /** The retailer whose feed supplied `imageUrls`. */
+    imageRetailer: text(),
+    /** Null until the first import of a full-size offer, which also fixes `referenceSize`. */
     currency: char({ length: 3 }),
     referenceSize: text(),
     // The next four columns are derived from offers by refreshProductPrices.

@@ -1,0 +1,142 @@
+import { and, eq, gt, isNotNull, sql } from "drizzle-orm";
+import { groupBy, isEqual } from "es-toolkit";
+import { v7 as createUuid } from "uuid";
+import type { Queryable } from "../db/client.js";
+import { offers, pricePoints } from "../db/schema/offers.js";
+import { products } from "../db/schema/products.js";
+import { insertRows, isAnyOf, toBatchRelation } from "../products/bulk-rows.js";
+import { lockCatalog } from "../products/catalog-lock.js";
+import { computePriceDropPercent, getWindowStart, PRICE_DROP_DAY_COUNT } from "./daily-prices.js";
+import { listPricePoints, type PricePoint } from "./history.js";
+import { computeLowestPrice, isCurrentOffer, type OfferRow } from "./lowest-price.js";
+
+const REFRESH_BATCH_SIZE = 1000;
+
+const priceColumns = {
+  id: products.id,
+  currency: products.currency,
+  referenceSize: products.referenceSize,
+  lowestPrice: products.lowestPrice,
+  priceStatus: products.priceStatus,
+  priceCheckedAt: products.priceCheckedAt,
+  priceDropPercent: products.priceDropPercent,
+};
+
+export type PricedProduct = Pick<typeof products.$inferSelect, keyof typeof priceColumns>;
+
+export interface ProductOffers {
+  product: PricedProduct;
+  offers: OfferRow[];
+}
+
+interface PriceUpdate {
+  /** Null when the product's columns are up to date. */
+  changedProduct: PricedProduct | null;
+  newPoints: PricePoint[];
+  endedPointIds: string[];
+}
+
+function hasSamePrice(point: PricePoint, offer: OfferRow): boolean {
+  return point.retailer === offer.retailer && point.price === offer.price;
+}
+
+function planPriceUpdate(
+  { product, offers }: ProductOffers,
+  points: PricePoint[],
+  now: Date,
+): PriceUpdate {
+  const currentOffers = offers.filter((offer) => isCurrentOffer(product, offer, now));
+  const openPoints = points.filter((point) => point.endedAt === null);
+  const endedPointIds = openPoints
+    .filter((point) => !currentOffers.some((offer) => hasSamePrice(point, offer)))
+    .map((point) => point.id);
+  const newPoints = currentOffers
+    .filter((offer) => !openPoints.some((point) => hasSamePrice(point, offer)))
+    .map(({ productId, retailer, price }) => {
+      return { id: createUuid(), productId, retailer, price, at: now, endedAt: null };
+    });
+
+  const lowest = computeLowestPrice(product, offers, now);
+  const priceDropPercent =
+    lowest.priceStatus === "current" && lowest.lowestPrice !== null
+      ? computePriceDropPercent(lowest.lowestPrice, [...points, ...newPoints], now)
+      : 0;
+  const updatedProduct = { ...product, ...lowest, priceDropPercent };
+  const changedProduct = isEqual(updatedProduct, product) ? null : updatedProduct;
+  return { changedProduct, newPoints, endedPointIds };
+}
+
+export async function loadProductOffers(
+  db: Queryable,
+  productIds: string[],
+): Promise<ProductOffers[]> {
+  const productRows = await db
+    .select(priceColumns)
+    .from(products)
+    .where(isAnyOf(products.id, productIds));
+  const offerRows = await db
+    .select()
+    .from(offers)
+    .where(isAnyOf(offers.productId, productIds))
+    .orderBy(offers.retailer);
+  const offersByProductId = groupBy(offerRows, (offer) => offer.productId);
+  return productRows.map((product) => ({ product, offers: offersByProductId[product.id] ?? [] }));
+}
+
+/**
+ * Derives each product's price points and price columns from its offers, and stores them.
+ * `transaction` must hold the catalog lock.
+ */
+export async function saveProductPrices(
+  transaction: Queryable,
+  entries: ProductOffers[],
+  now: Date,
+): Promise<void> {
+  const productIds = entries.map(({ product }) => product.id);
+  const windowStart = getWindowStart(now, PRICE_DROP_DAY_COUNT);
+  const points = await listPricePoints(transaction, productIds, windowStart);
+  const pointsByProductId = groupBy(points, (point) => point.productId);
+  const updates = entries.map((entry) => {
+    return planPriceUpdate(entry, pointsByProductId[entry.product.id] ?? [], now);
+  });
+
+  const endedPointIds = updates.flatMap((update) => update.endedPointIds);
+  const newPoints = updates.flatMap((update) => update.newPoints);
+  const changedProducts = updates.flatMap((update) => update.changedProduct ?? []);
+  await transaction
+    .update(pricePoints)
+    .set({ endedAt: now })
+    .where(isAnyOf(pricePoints.id, endedPointIds));
+  await insertRows(transaction, pricePoints, newPoints);
+  await transaction
+    .update(products)
+    .set({
+      currency: sql`batch."currency"`,
+      referenceSize: sql`batch."referenceSize"`,
+      lowestPrice: sql`batch."lowestPrice"`,
+      priceStatus: sql`batch."priceStatus"`,
+      priceCheckedAt: sql`batch."priceCheckedAt"`,
+      priceDropPercent: sql`batch."priceDropPercent"`,
+    })
+    .from(toBatchRelation(priceColumns, changedProducts))
+    .where(eq(products.id, sql`batch."id"`));
+}
+
+/** Applies the passing of time: offers become outdated, and old prices leave the 30-day window. */
+export async function refreshProductPrices(db: Queryable, now: Date): Promise<void> {
+  let lastId: string | undefined;
+  do {
+    const rows = await db
+      .select({ id: products.id })
+      .from(products)
+      .where(and(isNotNull(products.currency), lastId ? gt(products.id, lastId) : undefined))
+      .orderBy(products.id)
+      .limit(REFRESH_BATCH_SIZE);
+    const productIds = rows.map((row) => row.id);
+    await db.transaction(async (transaction) => {
+      await lockCatalog(transaction);
+      await saveProductPrices(transaction, await loadProductOffers(transaction, productIds), now);
+    });
+    lastId = productIds[REFRESH_BATCH_SIZE - 1];
+  } while (lastId);
+}
