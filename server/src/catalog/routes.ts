@@ -70,3 +70,6 @@ export const catalogRoutes = {
     response: videoDetailSchema,
   },
 } satisfies Routes;
+
+export type TrendingQuery = z.output<typeof catalogRoutes.listProducts.query>;
+export type MentionQuery = z.output<typeof catalogRoutes.listProductMentions.query>;

@@ -177,3 +177,6 @@ export type DailyPrice = z.output<typeof dailyPriceSchema>;
 export type Creator = z.output<typeof creatorSchema>;
 export type CreatorDetail = z.output<typeof creatorDetailSchema>;
 export type VideoDetail = z.output<typeof videoDetailSchema>;
+export type VideoMention = z.output<typeof videoMentionSchema>;
+export type CreatorProduct = z.output<typeof creatorProductSchema>;
+export type ScoreBreakdown = z.output<typeof scoreBreakdownSchema>;

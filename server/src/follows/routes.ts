@@ -50,3 +50,6 @@ export const followRoutes = {
     response: createPageSchema(feedVideoSchema),
   },
 } satisfies Routes;
+
+export type Follow = z.output<typeof followSchema>;
+export type FeedVideo = z.output<typeof feedVideoSchema>;

@@ -14,6 +14,7 @@ import type { HttpConfig } from "./config.js";
 import { createErrorHandler } from "./error-handler.js";
 import { limitRequestRate } from "./rate-limit.js";
 import type { RouteHandler, Session } from "./route.js";
+import { SerializedBody } from "./serialized-body.js";
 
 const MAX_BODY_SIZE = "64kb";
 
@@ -49,7 +50,8 @@ function toRequestHandler(handler: RouteHandler, authenticate: Authenticator): R
     const session = requiresSession ? await authenticate(request.get("Authorization")) : undefined;
     const body = await handler.handleRequest(request, session);
     if (session) response.set("Cache-Control", "no-store");
-    if (responseSchema) response.json(body);
+    if (body instanceof SerializedBody) body.send(request, response);
+    else if (responseSchema) response.json(body);
     else response.status(204).end();
   };
 }

@@ -1,6 +1,7 @@
 import type { Request } from "express";
 import type { z } from "zod";
 import { AppError } from "../errors.js";
+import type { SerializedBody } from "./serialized-body.js";
 
 /** The one declaration of an endpoint. It drives both validation and the OpenAPI document. */
 export interface Route {
@@ -34,6 +35,8 @@ interface RouteInput<R extends Route> {
   request: Request;
 }
 
+type ResponseBody<R extends Route> = Parsed<R["response"], void>;
+
 export interface RouteHandler {
   route: Route;
   handleRequest(request: Request, session: Session | undefined): Promise<unknown>;
@@ -56,7 +59,7 @@ function parseRequestPart(
 /** Binds `route` to `handler`, which receives validated input and returns the response body. */
 export function handleRoute<R extends Route>(
   route: R,
-  handler: (input: RouteInput<R>) => Promise<Parsed<R["response"], void>>,
+  handler: (input: RouteInput<R>) => Promise<ResponseBody<R> | SerializedBody<ResponseBody<R>>>,
 ): RouteHandler {
   return {
     route,

@@ -55,3 +55,6 @@ export const saveRoutes = {
     response: saveSchema,
   },
 } satisfies Routes;
+
+export type Save = z.output<typeof saveSchema>;
+export type SavedProduct = z.output<typeof savedProductSchema>;

@@ -14,3 +14,5 @@ export const searchRoutes = {
       .meta({ id: "SearchResults" }),
   },
 } satisfies Routes;
+
+export type SearchResults = z.output<typeof searchRoutes.searchCatalog.response>;

@@ -62,7 +62,15 @@ export const mentions = pgTable(
   (table) => [
     unique("mentions_video_product_unique").on(table.videoId, table.productId),
     index("mentions_product_index").on(table.productId, table.publishedAt, table.id),
-    index("mentions_creator_index").on(table.creatorId, table.productId),
+    index("mentions_product_sponsored_index")
+      .on(table.productId, table.sponsored, table.publishedAt, table.id)
+      .where(sql`${table.isVisible}`),
+    index("mentions_creator_index").on(
+      table.creatorId,
+      table.isVisible,
+      table.publishedAt,
+      table.videoId,
+    ),
     check("mentions_confidence_range", sql`${table.confidence} between 0 and 1`),
     check("mentions_timestamp_range", sql`${table.timestampSec} >= 0`),
   ],
