@@ -1,4 +1,14 @@
-import { index, jsonb, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { timestamptz } from "../columns.js";
 
 export const runTypeEnum = pgEnum("run_type", ["ingestion", "price_check"]);
@@ -6,7 +16,7 @@ export const runTypeEnum = pgEnum("run_type", ["ingestion", "price_check"]);
 export interface RunSummary {
   /** Counters by name, e.g. `{ newVideoCount: 3, quotaUnitCount: 27 }`. */
   counts: Record<string, number>;
-  /** One message per creator or feed that failed while the run continued. */
+  /** One message per creator, video or feed that failed while the run continued. */
   failures: string[];
 }
 
@@ -23,3 +33,10 @@ export const runs = pgTable(
   },
   (table) => [index("runs_type_index").on(table.type, table.startedAt)],
 );
+
+export const quotaUsages = pgTable("quota_usages", {
+  /** In the time zone where the video platform resets its quota. */
+  day: date().primaryKey(),
+  unitCount: integer().notNull(),
+  isExceeded: boolean().notNull().default(false),
+});

@@ -1,0 +1,59 @@
+import { and, eq, isNull } from "drizzle-orm";
+import { refreshCatalog } from "../catalog/refresh-catalog.js";
+import type { Context } from "../context.js";
+import type { Queryable } from "../db/client.js";
+import type { Correction } from "../db/schema/corrections.js";
+import { mentionReports, mentions, type reviewStatusEnum } from "../db/schema/mentions.js";
+import { videos } from "../db/schema/videos.js";
+import { idSchema } from "../http/schemas.js";
+import { saveCorrection } from "./corrections.js";
+
+export interface Decision {
+  reviewStatus: (typeof reviewStatusEnum.enumValues)[number];
+  correction?: Correction;
+}
+
+/** Returns the number of reports that the decision resolved. */
+async function applyDecision(
+  tx: Queryable,
+  mentionId: string,
+  { reviewStatus, correction = {} }: Decision,
+  now: Date,
+): Promise<number> {
+  if (!idSchema.safeParse(mentionId).success) {
+    throw new Error(`mentionId must be a UUID, got "${mentionId}"`);
+  }
+  const [mention] = await tx
+    .update(mentions)
+    .set({ reviewStatus, ...correction })
+    .from(videos)
+    .where(and(eq(mentions.id, mentionId), eq(videos.id, mentions.videoId)))
+    .returning({ hasPaidPromotion: videos.hasPaidPromotion });
+  if (!mention) throw new Error(`mention ${mentionId} does not exist`);
+  if (mention.hasPaidPromotion && correction.sponsorship === null) {
+    throw new Error(`mention ${mentionId} stays sponsored: its video declares paid promotion`);
+  }
+  if (Object.keys(correction).length > 0) await saveCorrection(tx, mentionId, correction);
+
+  const resolvedReports = await tx
+    .update(mentionReports)
+    .set({ resolvedAt: now })
+    .where(and(eq(mentionReports.mentionId, mentionId), isNull(mentionReports.resolvedAt)));
+  return resolvedReports.rowCount ?? 0;
+}
+
+/** Applies `decision` to all of `mentionIds` or to none. Returns the number of resolved reports. */
+export async function decideMentions(
+  { db, clock }: Context,
+  mentionIds: string[],
+  decision: Decision,
+): Promise<number> {
+  let resolvedReportCount = 0;
+  await db.transaction(async (tx) => {
+    for (const mentionId of mentionIds) {
+      resolvedReportCount += await applyDecision(tx, mentionId, decision, clock.now());
+    }
+  });
+  await refreshCatalog(db, clock.now());
+  return resolvedReportCount;
+}
