@@ -1,16 +1,8 @@
 import { z } from "zod";
-import { userSchema } from "../account/schemas.js";
 import type { Routes } from "../http/route.js";
+import { codeSchema, emailSchema, signInResultSchema, tokensSchema } from "./schemas.js";
 
-const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(2000) });
-const tokensSchema = z
-  .object({ accessToken: z.string(), refreshToken: z.string() })
-  .meta({ id: "Tokens" });
-
-export const signInResultSchema = tokensSchema
-  .extend({ user: userSchema, isNewUser: z.boolean() })
-  .meta({ id: "SignInResult" });
 
 export const authRoutes = {
   startEmailSignIn: {
@@ -23,7 +15,7 @@ export const authRoutes = {
     method: "post",
     path: "/auth/email/verify",
     summary: "Sign in with a code, creating the account on first use",
-    body: z.object({ email: emailSchema, code: z.string().regex(/^\d{6}$/) }),
+    body: z.object({ email: emailSchema, code: codeSchema }),
     response: signInResultSchema,
   },
   refreshTokens: {

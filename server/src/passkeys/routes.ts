@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { signInResultSchema } from "../auth/routes.js";
+import { signInResultSchema } from "../auth/schemas.js";
 import { createPageSchema, pageQuerySchema } from "../http/pagination.js";
 import type { Routes } from "../http/route.js";
 import { dateTimeSchema, idParamsSchema, printableTextSchema } from "../http/schemas.js";
@@ -18,6 +18,8 @@ const passkeySchema = z
     lastUsedAt: dateTimeSchema.nullable(),
   })
   .meta({ id: "Passkey" });
+
+export type Passkey = z.output<typeof passkeySchema>;
 
 export const passkeyRoutes = {
   startPasskeyRegistration: {

@@ -48,3 +48,8 @@ export const authenticationCredentialSchema = credentialSchema
     }),
   })
   .meta({ id: "PasskeyAuthenticationCredential" });
+
+export type RegistrationOptions = z.output<typeof registrationOptionsSchema>;
+export type AuthenticationOptions = z.output<typeof authenticationOptionsSchema>;
+export type RegistrationCredential = z.output<typeof registrationCredentialSchema>;
+export type AuthenticationCredential = z.output<typeof authenticationCredentialSchema>;
