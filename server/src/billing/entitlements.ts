@@ -1,4 +1,4 @@
-import pTimeout from "p-timeout";
+import { withTimeout } from "es-toolkit";
 import type { Context } from "../context.js";
 import { AppError } from "../errors.js";
 import type { ReceiptVerifier, Store } from "./receipt-verifier.js";
@@ -19,7 +19,7 @@ async function acknowledgePurchase(
 ): Promise<void> {
   if (!state.acknowledge) return;
   try {
-    await pTimeout(state.acknowledge(), { milliseconds: ACKNOWLEDGEMENT_TIMEOUT_MS });
+    await withTimeout(state.acknowledge, ACKNOWLEDGEMENT_TIMEOUT_MS);
     await updateSubscription(db, state, { needsAcknowledgement: false });
   } catch (error) {
     logger.warn({ error, store: state.store }, "purchase acknowledgement failed");

@@ -1,4 +1,8 @@
 import type { devices, notifications } from "../db/schema/notifications.js";
+import { MS_PER_DAY } from "../time.js";
+
+/** How long APNs and FCM keep a push for a device that is offline. */
+export const PUSH_TTL_MS = MS_PER_DAY;
 
 export type PushDevice = Pick<
   typeof devices.$inferSelect,
@@ -25,4 +29,9 @@ export type PushResult =
 export interface PushSender {
   /** Sends `message` to one device. A thrown error counts as the result "unavailable". */
   send(device: PushDevice, message: PushMessage): Promise<PushResult>;
+}
+
+export interface ClosablePushSender extends PushSender {
+  /** Closes the open connections, which would keep the process running. */
+  close(): void;
 }
