@@ -9,6 +9,7 @@ import { lockCatalog } from "../products/catalog-lock.js";
 import { computePriceDropPercent, getWindowStart, PRICE_DROP_DAY_COUNT } from "./daily-prices.js";
 import { listPricePoints, type PricePoint } from "./history.js";
 import { computeLowestPrice, isCurrentOffer, type OfferRow } from "./lowest-price.js";
+import type { PriceBasis } from "./price-basis.js";
 
 const REFRESH_BATCH_SIZE = 1000;
 
@@ -24,8 +25,11 @@ const priceColumns = {
 
 export type PricedProduct = Pick<typeof products.$inferSelect, keyof typeof priceColumns>;
 
-export interface ProductOffers {
+interface ProductOffers {
+  /** The product as it is stored. */
   product: PricedProduct;
+  /** Replaces the stored currency and reference size. */
+  basis?: PriceBasis;
   offers: OfferRow[];
 }
 
@@ -40,12 +44,9 @@ function hasSamePrice(point: PricePoint, offer: OfferRow): boolean {
   return point.retailer === offer.retailer && point.price === offer.price;
 }
 
-function planPriceUpdate(
-  { product, offers }: ProductOffers,
-  points: PricePoint[],
-  now: Date,
-): PriceUpdate {
-  const currentOffers = offers.filter((offer) => isCurrentOffer(product, offer, now));
+function planPriceUpdate(entry: ProductOffers, points: PricePoint[], now: Date): PriceUpdate {
+  const product = { ...entry.product, ...entry.basis };
+  const currentOffers = entry.offers.filter((offer) => isCurrentOffer(product, offer, now));
   const openPoints = points.filter((point) => point.endedAt === null);
   const endedPointIds = openPoints
     .filter((point) => !currentOffers.some((offer) => hasSamePrice(point, offer)))
@@ -56,13 +57,13 @@ function planPriceUpdate(
       return { id: createUuid(), productId, retailer, price, at: now, endedAt: null };
     });
 
-  const lowest = computeLowestPrice(product, offers, now);
+  const lowest = computeLowestPrice(product, entry.offers, now);
   const priceDropPercent =
     lowest.priceStatus === "current" && lowest.lowestPrice !== null
       ? computePriceDropPercent(lowest.lowestPrice, [...points, ...newPoints], now)
       : 0;
   const updatedProduct = { ...product, ...lowest, priceDropPercent };
-  const changedProduct = isEqual(updatedProduct, product) ? null : updatedProduct;
+  const changedProduct = isEqual(updatedProduct, entry.product) ? null : updatedProduct;
   return { changedProduct, newPoints, endedPointIds };
 }
 

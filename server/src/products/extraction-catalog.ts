@@ -1,6 +1,6 @@
-import { eq, isNotNull, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Queryable } from "../db/client.js";
-import { productNames } from "../db/schema/offers.js";
+import { mergedProductNames } from "../db/schema/offers.js";
 import { brandAliases, brands, products } from "../db/schema/products.js";
 import type { BrandAlias, CatalogProduct } from "../extraction/types.js";
 
@@ -18,12 +18,11 @@ export async function loadExtractionCatalog(
     .innerJoin(brands, eq(brands.id, products.brandId))
     .orderBy(products.id);
   const mergedRows = await db
-    .select({ ...columns, name: sql<string>`${productNames.mergedName}` })
-    .from(productNames)
-    .innerJoin(products, eq(products.id, productNames.productId))
-    .innerJoin(brands, eq(brands.id, productNames.brandId))
-    .where(isNotNull(productNames.mergedName))
-    .orderBy(productNames.brandId, productNames.normalizedName);
+    .select({ ...columns, name: mergedProductNames.name })
+    .from(mergedProductNames)
+    .innerJoin(products, eq(products.id, mergedProductNames.productId))
+    .innerJoin(brands, eq(brands.id, mergedProductNames.brandId))
+    .orderBy(mergedProductNames.id);
   const aliases = await db
     .select({ brand: brands.name, alias: brandAliases.alias })
     .from(brandAliases)

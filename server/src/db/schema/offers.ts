@@ -87,34 +87,26 @@ export const priceHolds = pgTable(
   ],
 );
 
-/** GTINs and retailers' item group ids. An import matches by these before it matches by name. */
-export const productIdentifiers = pgTable(
-  "product_identifiers",
+/** Every GTIN, item group id and name under which a feed has listed a product. */
+export const productKeys = pgTable(
+  "product_keys",
   {
-    identifier: text().primaryKey(),
+    key: text().primaryKey(),
     productId: uuid()
       .notNull()
       .references(() => products.id, { onDelete: "cascade" }),
   },
-  (table) => [index("product_identifiers_product_index").on(table.productId)],
+  (table) => [index("product_keys_product_index").on(table.productId)],
 );
 
-/** Every brand and name under which a feed has listed a product. */
-export const productNames = pgTable(
-  "product_names",
-  {
-    brandId: uuid()
-      .notNull()
-      .references(() => brands.id, { onDelete: "cascade" }),
-    normalizedName: text().notNull(),
-    productId: uuid()
-      .notNull()
-      .references(() => products.id, { onDelete: "cascade" }),
-    /** The display name of a product that was merged into this one. Extraction still matches it. */
-    mergedName: text(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.brandId, table.normalizedName] }),
-    index("product_names_product_index").on(table.productId),
-  ],
-);
+/** The brand and name of a product that was merged into `productId`. Extraction still matches them. */
+export const mergedProductNames = pgTable("merged_product_names", {
+  id: uuid().primaryKey().defaultRandom(),
+  productId: uuid()
+    .notNull()
+    .references(() => products.id, { onDelete: "cascade" }),
+  brandId: uuid()
+    .notNull()
+    .references(() => brands.id, { onDelete: "cascade" }),
+  name: text().notNull(),
+});
