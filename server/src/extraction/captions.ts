@@ -1,7 +1,6 @@
 import { parseText, tokenizeVTTCue, type VTTNode } from "media-captions";
+import { collapseWhitespace } from "./text/excerpts.js";
 import type { CaptionCue } from "./types.js";
-
-const WHITESPACE_PATTERN = /\s+/g;
 
 function getPlainText(nodes: VTTNode[]): string {
   return nodes
@@ -12,7 +11,7 @@ function getPlainText(nodes: VTTNode[]): string {
 function splitCueLines(text: string): string[] {
   return text
     .split("\n")
-    .map((line) => line.replace(WHITESPACE_PATTERN, " ").trim())
+    .map(collapseWhitespace)
     .filter((line) => line !== "");
 }
 

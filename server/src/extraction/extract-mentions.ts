@@ -1,34 +1,33 @@
-import { foldText } from "../text.js";
 import type { CatalogIndex } from "./catalog-index.js";
-import {
-  MAX_QUOTE_LENGTH,
-  type ExtractedMention,
-  type ExtractionResult,
-  type VideoText,
-} from "./types.js";
+import { findBrands } from "./matching/find-brands.js";
+import { findProducts } from "./matching/find-products.js";
+import { mergeMentions } from "./merge-mentions.js";
+import { applyRejections } from "./rejections.js";
+import { delimitRemarks } from "./remarks.js";
+import { detectDisclosures } from "./sponsorship/detect-disclosures.js";
+import { segmentText } from "./text/segment-text.js";
+import type { ExtractionResult, Sponsorship, VideoText } from "./types.js";
 
-/** Finds the products whose brand and full name appear in one caption cue or line. */
+const PAID_PROMOTION: Sponsorship = {
+  reason: "paid_promotion",
+  source: "platform",
+  evidence: null,
+};
+
+/** Finds the catalog products that a video mentions. docs/extraction.md describes each stage. */
 export function extractMentions(index: CatalogIndex, video: VideoText): ExtractionResult {
-  const lines = [
-    ...video.captions.map(({ startSec, text }) => ({ timestampSec: Math.floor(startSec), text })),
-    ...[video.title, ...video.description.split("\n")].map((text) => ({
-      timestampSec: null,
-      text,
-    })),
-  ].map((line) => ({ ...line, foldedText: foldText(line.text) }));
-  const mentions: ExtractedMention[] = [];
-  for (const [fullName, productId] of index.productIdsByFullName) {
-    const line = lines.find(({ foldedText }) => foldedText.includes(fullName));
-    if (!line || mentions.some((mention) => mention.productId === productId)) continue;
-    mentions.push({
-      productId,
-      confidence: 1,
-      timestampSec: line.timestampSec,
-      quote: line.text.slice(0, MAX_QUOTE_LENGTH),
-      sponsorship: video.hasPaidPromotion
-        ? { reason: "paid_promotion", source: "platform", evidence: null }
-        : null,
-    });
-  }
-  return { mentions, isSponsoredVideo: video.hasPaidPromotion };
+  const passages = segmentText(video);
+  const brandMatches = new Map(
+    passages.map((passage) => [passage, findBrands(index.brandIndex, passage.tokens)]),
+  );
+  const productMatches = findProducts(index, brandMatches);
+  const remarks = applyRejections(delimitRemarks(productMatches), passages);
+  const disclosures = detectDisclosures(index.brandIndex, brandMatches, productMatches);
+  const mentions = mergeMentions(remarks, disclosures);
+
+  if (!video.hasPaidPromotion) return { mentions, isSponsoredVideo: disclosures.length > 0 };
+  return {
+    mentions: mentions.map((mention) => ({ ...mention, sponsorship: PAID_PROMOTION })),
+    isSponsoredVideo: true,
+  };
 }

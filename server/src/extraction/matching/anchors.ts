@@ -1,0 +1,127 @@
+import { getNamePrefix, type CatalogIndex } from "../catalog-index.js";
+import type { Passage } from "../text/passages.js";
+import { isConnector, isFunctionWord, type Span } from "../text/tokens.js";
+import { isBrandSuffix, type BrandMatch } from "./find-brands.js";
+
+/** A position at which a product of `brands` may be named. Empty when the brand is not written there. */
+export interface Anchor extends Span {
+  passage: Passage;
+  brands: string[];
+  type:
+    | BrandMatch["type"]
+    /** The brand heads the list. */
+    | "heading"
+    /** The line starts with a name, and the video is about only a few brands. */
+    | "featured"
+    /** The brand is named elsewhere in the video, or not at all. */
+    | "elsewhere"
+    | "absent";
+  /** The tokens that may hold the product's name. */
+  window: Span;
+}
+
+export type BrandMatchesByPassage = Map<Passage, BrandMatch[]>;
+
+const MAX_TOKENS_BEFORE_BRAND = 10;
+const MAX_TOKENS_AFTER_BRAND = 14;
+/** In a video with so few brands, any line may name one of their products. */
+const MAX_FEATURED_BRAND_COUNT = 3;
+
+function listExactBrands(matches: BrandMatch[]): string[] {
+  return [...new Set(matches.flatMap((match) => (match.type === "exact" ? match.brands : [])))];
+}
+
+/** A brand's window ends at the neighbouring brands. */
+function anchorBrandMatches(passage: Passage, matches: BrandMatch[]): Anchor[] {
+  return matches.map((match, index) => {
+    const neighbors = matches
+      .slice(Math.max(index - MAX_TOKENS_BEFORE_BRAND, 0), index + MAX_TOKENS_AFTER_BRAND)
+      .filter(({ type }) => type === "exact");
+    const previousEnd = neighbors.findLast(({ end }) => end <= match.start)?.end ?? 0;
+    const nextStart = neighbors.find(({ start }) => start >= match.end)?.start ?? Infinity;
+    const window = {
+      start: Math.max(match.start - MAX_TOKENS_BEFORE_BRAND, previousEnd),
+      end: Math.min(match.end + MAX_TOKENS_AFTER_BRAND, nextStart),
+    };
+    return { ...match, passage, window };
+  });
+}
+
+function createEmptyAnchor(
+  passage: Passage,
+  start: number,
+  brands: string[],
+  type: Anchor["type"],
+): Anchor {
+  return {
+    start,
+    end: start,
+    brands,
+    type,
+    passage,
+    window: { start, end: start + MAX_TOKENS_AFTER_BRAND },
+  };
+}
+
+/** Anchors each pair of words that starts a product's name. */
+function anchorNamePrefixes(
+  index: CatalogIndex,
+  passage: Passage,
+  videoBrands: Set<string>,
+): Anchor[] {
+  const anchors: Anchor[] = [];
+  passage.tokens.forEach((token, start) => {
+    const next = passage.tokens.slice(start + 1, start + 4).find((other) => !isConnector(other));
+    if (!next || (isFunctionWord(token) && isFunctionWord(next))) return;
+    const brands = index.brandsByNamePrefix.get(getNamePrefix([token, next])) ?? [];
+    const namedBrands = brands.filter((brand) => videoBrands.has(brand));
+    if (namedBrands.length > MAX_FEATURED_BRAND_COUNT) return;
+    if (namedBrands.length > 0)
+      anchors.push(createEmptyAnchor(passage, start, namedBrands, "elsewhere"));
+    else if (brands.length === 1) anchors.push(createEmptyAnchor(passage, start, brands, "absent"));
+  });
+  return anchors;
+}
+
+/** Whether a line introduces a brand's products, as "Pomlo" and "New from Pomlo:" do. */
+function isBrandHeading({ text, tokens }: Passage, match: BrandMatch): boolean {
+  if (match.type === "exact" && text.endsWith(":")) return true;
+  const otherTokens = tokens.toSpliced(match.start, match.end - match.start);
+  return match.type !== "misspelt" && otherTokens.every(isBrandSuffix);
+}
+
+function anchorHeadingBrands(brandMatches: BrandMatchesByPassage): Anchor[] {
+  const anchors: Anchor[] = [];
+  let heading: { passage: Passage; brands: string[] } | undefined;
+  for (const [passage, matches] of brandMatches) {
+    if (passage.source !== "description") continue;
+    const match = matches.find(({ type }) => type === "exact") ?? matches[0];
+    const isInSection =
+      passage.heading === heading?.passage || passage.heading === heading?.passage.heading;
+    if (match && isBrandHeading(passage, match)) heading = { passage, brands: match.brands };
+    else if (heading && isInSection && match?.type !== "exact")
+      anchors.push(createEmptyAnchor(passage, 0, heading.brands, "heading"));
+    else heading = undefined;
+  }
+  return anchors;
+}
+
+export function findAnchors(index: CatalogIndex, brandMatches: BrandMatchesByPassage): Anchor[] {
+  const videoBrands = listExactBrands([...brandMatches.values()].flat());
+  const videoBrandSet = new Set(videoBrands);
+  const featuredBrands = videoBrands.length <= MAX_FEATURED_BRAND_COUNT ? videoBrands : [];
+  const anchors = [...brandMatches].flatMap(([passage, matches]) => {
+    const brandAnchors = anchorBrandMatches(passage, matches);
+    const isListItem =
+      passage.source !== "captions" && passage.tokens.length <= MAX_TOKENS_AFTER_BRAND;
+    if (isListItem && listExactBrands(matches).length > 0) return brandAnchors;
+    return [
+      ...brandAnchors,
+      ...anchorNamePrefixes(index, passage, videoBrandSet),
+      createEmptyAnchor(passage, 0, featuredBrands, "featured"),
+    ];
+  });
+  return [...anchors, ...anchorHeadingBrands(brandMatches)].filter(
+    ({ passage }) => !passage.isOtherVideoTitle,
+  );
+}

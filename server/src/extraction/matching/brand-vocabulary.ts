@@ -1,0 +1,127 @@
+import { distance } from "fastest-levenshtein";
+import { appendToGroup } from "../collections.js";
+import synonyms from "../data/synonyms.json" with { type: "json" };
+import { isFunctionWord, type Token } from "../text/tokens.js";
+import { getWordForms } from "../text/word-forms.js";
+import type { IndexedProduct } from "./product-names.js";
+import type { WordStatistics } from "./word-weights.js";
+
+/** The words in one brand's product names. */
+export interface BrandVocabulary {
+  /** Shortest name first. */
+  productsByStem: Map<string, IndexedProduct[]>;
+  /** Each word, and each pair of adjacent words written as one: "eyeshadow" for "Eye Shadow". */
+  stemsBySpelling: Map<string, string[]>;
+  spellingsByInitial: Map<string, string[]>;
+}
+
+const MIN_TYPO_LENGTH = 5;
+const MIN_DOUBLE_TYPO_LENGTH = 9;
+/** A word that this many brands use is spelt correctly, whatever it resembles. */
+const MIN_KNOWN_WORD_BRAND_COUNT = 15;
+const MAX_COMPOUND_TOKEN_COUNT = 3;
+/** Bounds the work for a brand with thousands of products. */
+const MAX_CANDIDATE_COUNT = 80;
+const SYNONYM_STEMS = new Map(
+  Object.entries(synonyms).map(([word, others]) => [
+    word,
+    others.map((other) => getWordForms(other).stem),
+  ]),
+);
+
+export function buildBrandVocabulary(
+  products: IndexedProduct[],
+  names: Token[][],
+): BrandVocabulary {
+  const productsByStem = new Map<string, IndexedProduct[]>();
+  for (const product of products.toSorted(
+    (left, right) => left.terms.length - right.terms.length,
+  )) {
+    for (const { stem } of product.terms) appendToGroup(productsByStem, stem, product);
+  }
+
+  const stemsBySpelling = new Map<string, string[]>();
+  for (const tokens of names) {
+    tokens.forEach((token, index) => {
+      if (!stemsBySpelling.has(token.word)) stemsBySpelling.set(token.word, [token.stem]);
+      const next = tokens[index + 1];
+      if (next) stemsBySpelling.set(token.folded + next.word, [token.stem, next.stem]);
+    });
+  }
+
+  const spellingsByInitial = new Map<string, string[]>();
+  for (const spelling of stemsBySpelling.keys())
+    appendToGroup(spellingsByInitial, spelling.charAt(0), spelling);
+  return { productsByStem, stemsBySpelling, spellingsByInitial };
+}
+
+function sortLetters(word: string): string {
+  return [...word].sort().join("");
+}
+
+function isTypo(word: string, spelling: string): boolean {
+  if (spelling.length < MIN_TYPO_LENGTH || Math.abs(word.length - spelling.length) > 2)
+    return false;
+  const editCount = distance(word, spelling);
+  if (editCount !== 2) return editCount < 2;
+  // Two swapped letters ("rogue" for "rouge") count as two edits.
+  return word.length >= MIN_DOUBLE_TYPO_LENGTH || sortLetters(word) === sortLetters(spelling);
+}
+
+function correctTypo(
+  vocabulary: BrandVocabulary,
+  statistics: WordStatistics,
+  token: Token,
+): string[] {
+  const isKnownWord =
+    isFunctionWord(token) ||
+    vocabulary.productsByStem.has(token.stem) ||
+    (statistics.brandCountsByStem.get(token.stem) ?? 0) >= MIN_KNOWN_WORD_BRAND_COUNT;
+  if (isKnownWord || token.word.length < MIN_TYPO_LENGTH) return [];
+  const spellings = vocabulary.spellingsByInitial.get(token.word.charAt(0)) ?? [];
+  return spellings
+    .filter((spelling) => isTypo(token.word, spelling))
+    .flatMap((spelling) => vocabulary.stemsBySpelling.get(spelling) ?? []);
+}
+
+/** Lists the stems that each token may stand for, through synonyms, compounds and typos. */
+export function resolveStems(
+  vocabulary: BrandVocabulary,
+  statistics: WordStatistics,
+  tokens: Token[],
+): string[][] {
+  const stemsByToken = tokens.map((token) => [
+    token.stem,
+    ...(vocabulary.stemsBySpelling.get(token.word) ?? correctTypo(vocabulary, statistics, token)),
+    ...(SYNONYM_STEMS.get(token.word) ?? []),
+  ]);
+  tokens.forEach((token, start) => {
+    let compound = token.folded;
+    const maxEnd = Math.min(start + MAX_COMPOUND_TOKEN_COUNT, tokens.length);
+    for (let end = start + 2; end <= maxEnd; end += 1) {
+      compound += tokens[end - 1]?.folded;
+      const { stem } = getWordForms(compound);
+      if (!vocabulary.productsByStem.has(stem) || stem === token.stem) continue;
+      for (const stems of stemsByToken.slice(start, end)) stems.push(stem);
+    }
+  });
+  return stemsByToken;
+}
+
+/** Returns the products that share a stem with the text, taking the rarest stems first. */
+export function findCandidateProducts(
+  vocabulary: BrandVocabulary,
+  stems: string[],
+): IndexedProduct[] {
+  const productLists = [...new Set(stems)]
+    .map((stem) => vocabulary.productsByStem.get(stem) ?? [])
+    .sort((left, right) => left.length - right.length);
+  const candidates = new Set<IndexedProduct>();
+  for (const products of productLists) {
+    for (const product of products) {
+      if (candidates.size === MAX_CANDIDATE_COUNT) return [...candidates];
+      candidates.add(product);
+    }
+  }
+  return [...candidates];
+}

@@ -1,0 +1,136 @@
+import { distance } from "fastest-levenshtein";
+import brandWords from "../data/brand-words.json" with { type: "json" };
+import { isClauseStart, isFunctionWord, type Span, type Token } from "../text/tokens.js";
+import {
+  BRAND_SUFFIXES,
+  getFirstLetters,
+  getKeyPart,
+  getKeyText,
+  getPhoneticCode,
+  type BrandIndex,
+  type BrandKey,
+} from "./brand-index.js";
+
+export interface BrandMatch extends Span {
+  brands: string[];
+  type: "exact" | "commonWord" | "misspelt";
+}
+
+const MIN_MISSPELT_LENGTH = 4;
+const MAX_MISSPELT_TOKEN_COUNT = 3;
+const LETTERS_PER_TYPO = 6;
+const LETTERS_PER_PHONETIC_EDIT = 2;
+const MIN_PHONETIC_CODE_LENGTH = 3;
+/** A key this long identifies its brand at the start of any handle or hashtag. */
+const MIN_UNIQUE_PREFIX_LENGTH = 6;
+/** What may follow a short brand in a handle, e.g. "cosmeticsuk" in "@maccosmeticsuk". */
+const HANDLE_SUFFIX_PATTERN = new RegExp(
+  `^(?:${brandWords.suffixes.join("|")}){0,2}(?:${brandWords.handleSuffixes.join("|")})?$`,
+);
+
+/** Finds the brand that starts a handle or hashtag, e.g. "pomlobeautyuk". */
+export function findTagKey(index: BrandIndex, tag: string): BrandKey | undefined {
+  for (let length = tag.length; length > 0; length -= 1) {
+    const key = index.keys.get(tag.slice(0, length));
+    if (!key) continue;
+    const isUniquePrefix = length >= MIN_UNIQUE_PREFIX_LENGTH && !key.isCommonWord;
+    if (isUniquePrefix || HANDLE_SUFFIX_PATTERN.test(tag.slice(length))) return key;
+  }
+  return undefined;
+}
+
+function matchTag(index: BrandIndex, token: Token, start: number): BrandMatch | undefined {
+  const key = findTagKey(index, token.folded);
+  if (!key) return undefined;
+  const type = key.isCommonWord && token.type === "hashtag" ? "commonWord" : "exact";
+  return { start, end: start + 1, brands: key.brands, type };
+}
+
+/** Finds the longest key that starts at the token index `start`. */
+export function matchBrandKey(
+  index: BrandIndex,
+  tokens: Token[],
+  start: number,
+): BrandMatch | undefined {
+  let match: BrandMatch | undefined;
+  let text = "";
+  for (let end = start + 1; ; end += 1) {
+    const token = tokens[end - 1];
+    if (!token || (text !== "" && token.boundary === "sentence")) return match;
+    const part = getKeyPart(token);
+    text += part;
+    const key =
+      index.keys.get(text) ?? (text.endsWith("s") ? index.keys.get(text.slice(0, -1)) : undefined);
+    if (key && part !== "") {
+      const hasSuffix = !isClauseStart(tokens, end) && tokens[end]?.word === "cosmetic";
+      match = {
+        start,
+        end,
+        brands: key.brands,
+        type: key.isCommonWord && !hasSuffix ? "commonWord" : "exact",
+      };
+    }
+    if (!index.keyPrefixes.has(text)) return match;
+  }
+}
+
+function findNearKey(
+  keys: BrandKey[] | undefined,
+  text: string,
+  lettersPerEdit: number,
+): BrandKey | undefined {
+  return keys?.find((key) => {
+    const maxEditCount = Math.max(key.text.length, text.length) / lettersPerEdit;
+    if (key.isCommonWord || Math.abs(key.text.length - text.length) > 2) return false;
+    return distance(key.text, text) <= maxEditCount;
+  });
+}
+
+function findMisspeltKey(index: BrandIndex, tokens: Token[]): BrandKey | undefined {
+  const text = getKeyText(tokens);
+  if (text.length < MIN_MISSPELT_LENGTH) return undefined;
+  const mistypedKey = findNearKey(
+    index.keysByFirstLetters.get(getFirstLetters(text)),
+    text,
+    LETTERS_PER_TYPO,
+  );
+  if (mistypedKey) return mistypedKey;
+  const code = getPhoneticCode(tokens);
+  if (code.length < MIN_PHONETIC_CODE_LENGTH) return undefined;
+  return findNearKey(index.keysByPhoneticCode.get(code), text, LETTERS_PER_PHONETIC_EDIT);
+}
+
+function matchMisspeltBrand(
+  index: BrandIndex,
+  tokens: Token[],
+  start: number,
+): BrandMatch | undefined {
+  let match: BrandMatch | undefined;
+  for (let end = start + 1; end <= start + MAX_MISSPELT_TOKEN_COUNT; end += 1) {
+    const token = tokens[end - 1];
+    if (!token || isFunctionWord(token)) break;
+    const key = findMisspeltKey(index, tokens.slice(start, end));
+    if (key) match = { start, end, brands: key.brands, type: "misspelt" };
+    if (isClauseStart(tokens, end)) break;
+  }
+  return match;
+}
+
+/** Finds every brand name, alias, handle and near miss, in order of position. */
+export function findBrands(index: BrandIndex, tokens: Token[]): BrandMatch[] {
+  const matches: BrandMatch[] = [];
+  tokens.forEach((token, start) => {
+    const previous = matches.at(-1);
+    if (previous && previous.type !== "misspelt" && start < previous.end) return;
+    const match =
+      token.type === "word"
+        ? (matchBrandKey(index, tokens, start) ?? matchMisspeltBrand(index, tokens, start))
+        : matchTag(index, token, start);
+    if (match) matches.push(match);
+  });
+  return matches;
+}
+
+export function isBrandSuffix(token: Token): boolean {
+  return BRAND_SUFFIXES.has(token.folded) || BRAND_SUFFIXES.has(token.word);
+}

@@ -1,0 +1,127 @@
+import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
+import disclosures from "../data/disclosures.json" with { type: "json" };
+import { getSpanTokens, type Passage } from "../text/passages.js";
+import { buildPhraseIndex, findPhrases, type PhraseIndex } from "../text/phrases.js";
+import {
+  expandToSentence,
+  getClauseBefore,
+  isClauseStart,
+  type Span,
+  type Token,
+} from "../text/tokens.js";
+import { createWordSet } from "../text/word-forms.js";
+
+const COMPENSATIONS = ["paid", "gifted"] as const;
+
+type Syntax =
+  /** Any sponsor follows or precedes the phrase: "sponsored by X", "X for sponsoring". */
+  | "sponsorAfter"
+  | "sponsorBefore"
+  /** The phrase is a disclosure only beside a catalog brand: "courtesy of X", "X sent me". */
+  | "brandAfter"
+  | "brandBefore"
+  /** The phrase names nobody: "this video is sponsored". */
+  | "unnamed"
+  /** A word that is a disclosure only by itself: "#ad", "AD |", "(gifted)". */
+  | "label";
+
+interface CueType {
+  compensation: (typeof COMPENSATIONS)[number];
+  syntax: Syntax;
+}
+
+/** Wording that may disclose a payment or a gift. */
+export interface Cue extends Span, CueType {
+  passage: Passage;
+  sentence: Span;
+  /** The sponsor inside a hashtag: "pomlo" in "#PomloPartner". */
+  taggedSponsor?: string;
+}
+
+// Automatic captions have no punctuation, so a sentence there is a few words each way.
+const MAX_SENTENCE_TOKEN_COUNTS = { title: 25, description: 25, captions: 8 };
+const MAX_NEGATION_TOKEN_DISTANCES = { title: 10, description: 10, captions: 4 };
+/** E.g. "pomlopartner", "sponsoredbypomlo" or "giftedbypomlo". */
+const SPONSOR_HASHTAG_PATTERN = /^(?:(?:sponsored|gifted)by(.+)|(.+)(?:partner|ambassador))$/;
+const NEGATIONS = createWordSet(disclosureWords.negations);
+const NEGATION_TERMINATORS = createWordSet(disclosureWords.negationTerminators);
+const DISJUNCTIONS = new Set(["or", "nor"]);
+
+function indexCuePhrases(syntaxes: Syntax[]): PhraseIndex<CueType> {
+  const types = COMPENSATIONS.flatMap((compensation) =>
+    syntaxes.map((syntax) => ({ compensation, syntax })),
+  );
+  return buildPhraseIndex(types.map((type) => [type, disclosures[type.compensation][type.syntax]]));
+}
+
+const NAMING_PHRASES = indexCuePhrases([
+  "sponsorAfter",
+  "sponsorBefore",
+  "brandAfter",
+  "brandBefore",
+]);
+const UNNAMED_PHRASES = indexCuePhrases(["unnamed", "label"]);
+
+/** "Not sponsored or gifted" negates both words; "not sponsored just gifted" only the first. */
+function isNegated({ passage, sentence, start }: Cue): boolean {
+  const { tokens, source } = passage;
+  const maxDistance = tokens[start]?.type === "hashtag" ? 2 : MAX_NEGATION_TOKEN_DISTANCES[source];
+  const isListItem = DISJUNCTIONS.has(tokens[start - 1]?.word ?? "");
+  const preceding = isListItem
+    ? getSpanTokens(passage, { start: sentence.start, end: start })
+    : getClauseBefore(tokens, start, maxDistance);
+  const terminatorIndex = isListItem
+    ? -1
+    : preceding.findLastIndex((token) => NEGATION_TERMINATORS.has(token.word));
+  return preceding.findLastIndex((token) => NEGATIONS.has(token.word)) > terminatorIndex;
+}
+
+function isStandalone({ passage: { tokens }, start, end }: Cue): boolean {
+  const isDelimited = (index: number, neighbor: Token | undefined): boolean => {
+    return isClauseStart(tokens, index) || neighbor?.type !== "word";
+  };
+  const token = tokens[start];
+  if (token?.folded !== token?.word) return false;
+  return (
+    token?.type === "hashtag" ||
+    (isDelimited(start, tokens[start - 1]) && isDelimited(end, tokens[end]))
+  );
+}
+
+function createCue(passage: Passage, span: Span, type: CueType): Cue {
+  const sentence = expandToSentence(
+    passage.tokens,
+    span,
+    MAX_SENTENCE_TOKEN_COUNTS[passage.source],
+  );
+  return { start: span.start, end: span.end, ...type, passage, sentence };
+}
+
+function findHashtagCues(passage: Passage): Cue[] {
+  const cues: Cue[] = [];
+  passage.tokens.forEach(({ type, folded }, start) => {
+    const match = type === "hashtag" ? SPONSOR_HASHTAG_PATTERN.exec(folded) : null;
+    if (!match) return;
+    const compensation = folded.startsWith("gifted") ? "gifted" : "paid";
+    const cue = createCue(
+      passage,
+      { start, end: start + 1 },
+      { compensation, syntax: "brandAfter" },
+    );
+    cues.push({ ...cue, taggedSponsor: match[1] ?? match[2] });
+  });
+  return cues;
+}
+
+export function findCues(passage: Passage): Cue[] {
+  const namingPhrases = findPhrases(passage.tokens, NAMING_PHRASES);
+  const namingTokens = new Set(namingPhrases.flatMap((span) => getSpanTokens(passage, span)));
+  // In "this video is sponsored by X", the phrase that names the sponsor wins.
+  const unnamedPhrases = findPhrases(passage.tokens, UNNAMED_PHRASES).filter((span) => {
+    return !getSpanTokens(passage, span).some((token) => namingTokens.has(token));
+  });
+  const phraseCues = [...namingPhrases, ...unnamedPhrases]
+    .map((match) => createCue(passage, match, match.value))
+    .filter((cue) => (cue.syntax !== "label" || isStandalone(cue)) && !isNegated(cue));
+  return [...phraseCues, ...findHashtagCues(passage)];
+}

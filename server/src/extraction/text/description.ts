@@ -1,0 +1,67 @@
+import relatedVideoPatterns from "../data/related-videos.json" with { type: "json" };
+import { hasLetter, splitChapters } from "./chapters.js";
+import { hasVideoLink, maskLinks, OMISSION_MARK } from "./links.js";
+import { createPassage, type Passage } from "./passages.js";
+import { buildPhraseList, hasPhrase } from "./phrases.js";
+
+interface Line {
+  text: string;
+  startsParagraph: boolean;
+  hasVideoLink: boolean;
+}
+
+const MAX_HEADING_TOKEN_COUNT = 7;
+const MAX_VIDEO_TITLE_TOKEN_COUNT = 25;
+const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028]/;
+const RELATED_VIDEO_PHRASES = buildPhraseList(relatedVideoPatterns);
+
+/** Splits `description` into lines. A link on a line of its own joins the line above. */
+function splitLines(description: string): Line[] {
+  const lines: Line[] = [];
+  let startsParagraph = true;
+  for (const rawText of description.split(LINE_BREAK_PATTERN)) {
+    const text = maskLinks(rawText).trim();
+    const previous = lines.at(-1);
+    if (hasLetter(text)) {
+      lines.push({ text, startsParagraph, hasVideoLink: hasVideoLink(rawText) });
+      startsParagraph = false;
+    } else if (previous && !startsParagraph && text.includes(OMISSION_MARK)) {
+      previous.text += ` ${text}`;
+      previous.hasVideoLink ||= hasVideoLink(rawText);
+    } else {
+      startsParagraph = true;
+    }
+  }
+  return lines;
+}
+
+function isHeading({ text, tokens }: Passage, startsSection: boolean): boolean {
+  if (text.endsWith(":")) return true;
+  return startsSection && tokens.length <= MAX_HEADING_TOKEN_COUNT && !text.includes(OMISSION_MARK);
+}
+
+function isOtherVideoTitle({ tokens, heading, timestampsSec }: Passage, line: Line): boolean {
+  if (timestampsSec.length > 0 || tokens.length > MAX_VIDEO_TITLE_TOKEN_COUNT) return false;
+  if (line.hasVideoLink) return true;
+  const labelTokens = [...(heading?.tokens ?? []), ...tokens];
+  return line.text.includes(OMISSION_MARK) && hasPhrase(labelTokens, RELATED_VIDEO_PHRASES);
+}
+
+/** Returns one passage per line or chapter, each with its heading. */
+export function segmentDescription(description: string): Passage[] {
+  const passages: Passage[] = [];
+  let heading: Passage | null = null;
+  for (const line of splitLines(description)) {
+    // A blank line ends a list, unless it only separates the heading from the first item.
+    const startsSection: boolean = line.startsParagraph && passages.at(-1) !== heading;
+    if (startsSection) heading = null;
+    for (const { text, timestampSec } of splitChapters(line.text)) {
+      const passage = createPassage("description", text, timestampSec);
+      if (isHeading(passage, startsSection)) heading = passage;
+      else passage.heading = heading;
+      passage.isOtherVideoTitle = isOtherVideoTitle(passage, line);
+      passages.push(passage);
+    }
+  }
+  return passages;
+}
