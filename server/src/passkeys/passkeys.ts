@@ -1,14 +1,13 @@
-import { and, desc, eq, sql } from "drizzle-orm";
-import { z } from "zod";
+import { and, eq } from "drizzle-orm";
 import type { Queryable } from "../db/client.js";
 import { passkeys } from "../db/schema/auth.js";
-import { buildPage, decodeCursor, type Page } from "../http/pagination.js";
-import { idSchema } from "../http/schemas.js";
+import { buildKeysetPage, createKeyset } from "../http/keyset.js";
+import type { Page } from "../http/pagination.js";
 import type { Passkey } from "./routes.js";
 
 const PAGE_SIZE = 20;
 
-const sortKeySchema = z.object({ createdAt: z.iso.datetime(), id: idSchema });
+const keyset = createKeyset({ createdAt: passkeys.createdAt, id: passkeys.id });
 
 export const passkeyColumns = {
   id: passkeys.id,
@@ -22,16 +21,13 @@ export async function listPasskeys(
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<Passkey>> {
-  const key = decodeCursor(cursor, sortKeySchema);
-  const isAfterCursor =
-    key && sql`(${passkeys.createdAt}, ${passkeys.id}) < (${key.createdAt}, ${key.id})`;
   const rows = await db
-    .select(passkeyColumns)
+    .select({ passkey: passkeyColumns, sortKey: keyset.columns })
     .from(passkeys)
-    .where(and(eq(passkeys.userId, userId), isAfterCursor))
-    .orderBy(desc(passkeys.createdAt), desc(passkeys.id))
+    .where(and(eq(passkeys.userId, userId), keyset.isAfter(cursor)))
+    .orderBy(...keyset.order)
     .limit(PAGE_SIZE + 1);
-  return buildPage(rows, PAGE_SIZE, ({ createdAt, id }) => ({ createdAt, id }));
+  return buildKeysetPage(rows, PAGE_SIZE, (row) => row.passkey);
 }
 
 export async function removePasskey(
