@@ -15,6 +15,10 @@ const LAST_SEGMENT_PATTERN = /(?<=.)(?: [/|–—-] |, | \()(?!.*(?: [/|–—-]
 /** The rest of a name that needs its brand, e.g. "x Jo Palette" or "for Men Face Wash". */
 const DEPENDENT_NAME_PATTERN = /^(?:x|for|by|pour|and|&|\+) |^eau de \w+$/i;
 
+/** The end of a brand's name that titles tend to omit, e.g. " Cosmetics" in "Acme Cosmetics". */
+const BRAND_SUFFIX_PATTERN =
+  / (?:cosmetics|beauty|skincare|(?:professional )?makeup|paris|london|new york)$/i;
+
 export function removeStraySeparators(name: string): string {
   return name
     .replace(EMPTY_BRACKETS_PATTERN, "")
@@ -48,7 +52,9 @@ function removeSuffix(name: string, phrase: string): string {
 /** "Acme Dew Serum" and "Dew Serum by Acme" become "Dew Serum". */
 export function removeBrand(name: string, brand: string): string {
   const words = name.split(" ");
-  const remainder = removeStraySeparators(words.slice(countPrefixWords(words, brand)).join(" "));
+  const shortBrand = brand.replace(BRAND_SUFFIX_PATTERN, "");
+  const brandWordCount = countPrefixWords(words, brand) || countPrefixWords(words, shortBrand);
+  const remainder = removeStraySeparators(words.slice(brandWordCount).join(" "));
   return removeSuffix(DEPENDENT_NAME_PATTERN.test(remainder) ? name : remainder, `by ${brand}`);
 }
 

@@ -36,6 +36,10 @@ export function isComparable(basis: PriceBasis, offer: SizedOffer): boolean {
   return offer.currency === basis.currency && isReferenceSize(basis, offer.size);
 }
 
+export function hasSameBasis(basis: PriceBasis, other: PriceBasis): boolean {
+  return isComparable(basis, { currency: other.currency, size: other.referenceSize });
+}
+
 /** A retailer has one offer of a product per key, e.g. "USD" (the reference size) or "USD 10 ml". */
 export function getOfferKey(basis: PriceBasis, { currency, size }: SizedOffer): string {
   return isReferenceSize(basis, size) ? `${currency}` : `${currency} ${size}`;
