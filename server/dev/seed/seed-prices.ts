@@ -5,27 +5,28 @@ import { offers, priceHolds, pricePoints } from "../../src/db/schema/offers.js";
 import { checkPrices } from "../../src/feeds/check-prices.js";
 import { addFeed } from "../../src/feeds/feed-registry.js";
 import { importFeed } from "../../src/feeds/import-feed.js";
+import { MAX_OFFER_AGE_MS } from "../../src/prices/freshness.js";
+import { MS_PER_DAY } from "../../src/time.js";
 import { demoRetailers, type DemoRetailer } from "../demo-data.js";
 import { assertRunSucceeded, createPastContext } from "./seed-support.js";
 
 const HISTORY_DAY_COUNT = 90;
+/** With a longer interval, offers would become outdated and leave gaps in the history. */
+const IMPORT_INTERVAL_DAYS = MAX_OFFER_AGE_MS / MS_PER_DAY;
 
 function getFeedUrl(standInUrl: string, retailer: DemoRetailer): string {
   return `${standInUrl}/feeds/${retailer.slug}.csv`;
 }
 
-function needsImport({ listings, feedEndedDaysAgo }: DemoRetailer, daysAgo: number): boolean {
-  const hasChange = listings.some(({ prices, soldOutDaysAgo }) => {
-    return soldOutDaysAgo === daysAgo || prices.some((change) => change.daysAgo === daysAgo);
-  });
-  return hasChange || feedEndedDaysAgo === daysAgo;
+function listRetailersWithFeed(daysAgo: number): DemoRetailer[] {
+  return demoRetailers.filter(({ feedEndedDaysAgo = 0 }) => daysAgo >= feedEndedDaysAgo);
 }
 
 /** Builds the price history by importing each past feed at the time it was current. */
 async function importPastFeeds(context: Context, standInUrl: string): Promise<void> {
-  for (const daysAgo of range(HISTORY_DAY_COUNT, 0, -1)) {
+  for (const daysAgo of range(HISTORY_DAY_COUNT, 0, -IMPORT_INTERVAL_DAYS)) {
     const pastContext = createPastContext(context, daysAgo);
-    for (const retailer of demoRetailers.filter((entry) => needsImport(entry, daysAgo))) {
+    for (const retailer of listRetailersWithFeed(daysAgo)) {
       await importFeed(pastContext, {
         location: `${getFeedUrl(standInUrl, retailer)}?daysAgo=${daysAgo}`,
         retailer: retailer.name,
@@ -43,7 +44,7 @@ export async function seedPrices(context: Context, standInUrl: string): Promise<
   }
   await importPastFeeds(context, standInUrl);
 
-  for (const retailer of demoRetailers.filter((entry) => entry.feedEndedDaysAgo === undefined)) {
+  for (const retailer of listRetailersWithFeed(0)) {
     const url = getFeedUrl(standInUrl, retailer);
     await addFeed(context.db, { url, retailer: retailer.name, isAffiliate: retailer.isAffiliate });
   }
