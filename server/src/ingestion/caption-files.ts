@@ -2,7 +2,6 @@ import { opendir, readFile, stat } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { parseCaptions } from "../extraction/captions.js";
 import type { CaptionCue } from "../extraction/types.js";
-import { toStorableText } from "../db/storable-text.js";
 
 const MAX_FILE_SIZE_BYTES = 10_000_000;
 
@@ -57,5 +56,5 @@ export async function readCaptionFile(path: string): Promise<Captions> {
   const format = path.toLowerCase().endsWith(".srt") ? "srt" : "vtt";
   const cues = await parseCaptions(text, format);
   if (cues.length === 0) throw new Error(`${basename(path)} has no valid ${format} cue in UTF-8`);
-  return { cues: cues.map((cue) => ({ ...cue, text: toStorableText(cue.text) })), version };
+  return { cues, version };
 }

@@ -16,14 +16,14 @@ export async function updateIngestionState(
 }
 
 /** Sets the creator's `lastVideoAt` to the date of their newest available video. */
-export async function updateLastVideoAt(tx: Queryable, creatorId: string): Promise<void> {
+export async function updateLastVideoAt(transaction: Queryable, creatorId: string): Promise<void> {
   // With the lock taken first, the update sees what a concurrent transaction committed.
-  await tx.select().from(creators).where(eq(creators.id, creatorId)).for("no key update");
-  const newestDate = tx
+  await transaction.select().from(creators).where(eq(creators.id, creatorId)).for("no key update");
+  const newestDate = transaction
     .select({ publishedAt: max(videos.publishedAt) })
     .from(videos)
     .where(and(eq(videos.creatorId, creatorId), eq(videos.isAvailable, true)));
-  await tx
+  await transaction
     .update(creators)
     .set({ lastVideoAt: sql`${newestDate}` })
     .where(eq(creators.id, creatorId));

@@ -36,14 +36,14 @@ export async function addCreator(
 ): Promise<Creator> {
   const channel = await fetchChannel(meterQuota(context, platform), reference);
   const { id: channelId, handle, uploadsPlaylistId, ...profile } = channel;
-  return context.db.transaction(async (tx) => {
-    const [creator] = await tx
+  return context.db.transaction(async (transaction) => {
+    const [creator] = await transaction
       .insert(creators)
       .values({ channelId, ...profile })
       .onConflictDoUpdate({ target: creators.channelId, set: profile })
       .returning();
     assert(creator, "an upsert returns its row");
-    await tx
+    await transaction
       .insert(creatorIngestionStates)
       .values({ creatorId: creator.id, handle, uploadsPlaylistId, addedAt: context.clock.now() })
       .onConflictDoUpdate({ target: creatorIngestionStates.creatorId, set: { handle } });

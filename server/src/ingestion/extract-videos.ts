@@ -39,15 +39,15 @@ async function extractVideo(
   const { cues, version: captionsVersion } = await loadCaptions(run, captionPaths, state);
   const { mentions, isSponsoredVideo } = extractMentions(index, { ...video, captions: cues });
 
-  const changes = await run.db.transaction(async (tx) => {
+  const changes = await run.db.transaction(async (transaction) => {
     if (isSponsoredVideo !== video.isSponsoredVideo) {
-      await tx.update(videos).set({ isSponsoredVideo }).where(eq(videos.id, video.id));
+      await transaction.update(videos).set({ isSponsoredVideo }).where(eq(videos.id, video.id));
     }
-    await tx
+    await transaction
       .update(videoIngestionStates)
       .set({ catalogVersion, captionsVersion })
       .where(eq(videoIngestionStates.videoId, video.id));
-    return storeMentions(tx, video, mentions);
+    return storeMentions(transaction, video, mentions);
   });
   run.counts.extractedVideoCount++;
   run.counts.newMentionCount += changes.insertedCount;

@@ -32,10 +32,10 @@ async function insertVideos(
     return { id, creatorId, ...details, isBackfill: details.publishedAt < addedAt };
   });
   const stateRows = newVideos.map(({ id }) => ({ videoId: id, refreshedAt: run.clock.now() }));
-  await run.db.transaction(async (tx) => {
-    await tx.insert(videos).values(videoRows).onConflictDoNothing();
-    await tx.insert(videoIngestionStates).values(stateRows).onConflictDoNothing();
-    await updateLastVideoAt(tx, creatorId);
+  await run.db.transaction(async (transaction) => {
+    await transaction.insert(videos).values(videoRows).onConflictDoNothing();
+    await transaction.insert(videoIngestionStates).values(stateRows).onConflictDoNothing();
+    await updateLastVideoAt(transaction, creatorId);
   });
   run.counts.newVideoCount += newVideos.length;
 }

@@ -58,13 +58,13 @@ async function listDueVideoIds(run: IngestionRun): Promise<string[]> {
 
 async function updateVideo(db: Database, video: Video, values: Partial<Video>): Promise<void> {
   const { publishedAt = video.publishedAt } = values;
-  await db.transaction(async (tx) => {
-    await tx.update(videos).set(values).where(eq(videos.id, video.id));
+  await db.transaction(async (transaction) => {
+    await transaction.update(videos).set(values).where(eq(videos.id, video.id));
     if (hasChanges(video, { publishedAt })) {
-      await tx.update(mentions).set({ publishedAt }).where(eq(mentions.videoId, video.id));
+      await transaction.update(mentions).set({ publishedAt }).where(eq(mentions.videoId, video.id));
     }
-    await requestExtraction(tx, [video.id]);
-    await updateLastVideoAt(tx, video.creatorId);
+    await requestExtraction(transaction, [video.id]);
+    await updateLastVideoAt(transaction, video.creatorId);
   });
 }
 

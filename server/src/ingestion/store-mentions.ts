@@ -21,17 +21,17 @@ function getProductId(mention: { productId: string }): string {
 }
 
 async function insertMentions(
-  tx: Queryable,
+  transaction: Queryable,
   { id: videoId, creatorId, publishedAt }: Video,
   newMentions: ExtractedMention[],
 ): Promise<number> {
   const rows = newMentions.map((mention) => ({ ...mention, videoId, creatorId, publishedAt }));
-  if (rows.length > 0) await tx.insert(mentions).values(rows);
+  if (rows.length > 0) await transaction.insert(mentions).values(rows);
   return rows.length;
 }
 
 async function updateMentions(
-  tx: Queryable,
+  transaction: Queryable,
   storedMentions: StoredMention[],
   extractedMentions: ExtractedMention[],
 ): Promise<number> {
@@ -40,35 +40,35 @@ async function updateMentions(
     const extracted = extractedMentions.find(({ productId }) => productId === stored.productId);
     if (!extracted) continue;
     const values = stored.reviewStatus
-      ? await applyCorrection(tx, stored.id, extracted)
+      ? await applyCorrection(transaction, stored.id, extracted)
       : extracted;
     if (!hasChanges(stored, values)) continue;
-    await tx.update(mentions).set(values).where(eq(mentions.id, stored.id));
+    await transaction.update(mentions).set(values).where(eq(mentions.id, stored.id));
     updatedCount++;
   }
   return updatedCount;
 }
 
 async function deleteUnreviewedMentions(
-  tx: Queryable,
+  transaction: Queryable,
   obsoleteMentions: StoredMention[],
 ): Promise<number> {
   const ids = obsoleteMentions.filter(({ reviewStatus }) => !reviewStatus).map(({ id }) => id);
-  if (ids.length > 0) await tx.delete(mentions).where(inArray(mentions.id, ids));
+  if (ids.length > 0) await transaction.delete(mentions).where(inArray(mentions.id, ids));
   return ids.length;
 }
 
 /**
- * Makes a video's stored mentions match `extractedMentions`, inside the transaction `tx`. It writes
+ * Makes a video's stored mentions match `extractedMentions`, inside `transaction`. It writes
  * only the differences, so ids are stable, and it keeps the operator's decisions and corrections.
  */
 export async function storeMentions(
-  tx: Queryable,
+  transaction: Queryable,
   video: Video,
   extractedMentions: ExtractedMention[],
 ): Promise<MentionChanges> {
   // The row locks keep a concurrent `mentions approve` from being overwritten or deleted.
-  const storedMentions = await tx
+  const storedMentions = await transaction
     .select()
     .from(mentions)
     .where(eq(mentions.videoId, video.id))
@@ -76,8 +76,8 @@ export async function storeMentions(
   const newMentions = differenceBy(extractedMentions, storedMentions, getProductId);
   const obsoleteMentions = differenceBy(storedMentions, extractedMentions, getProductId);
   return {
-    insertedCount: await insertMentions(tx, video, newMentions),
-    updatedCount: await updateMentions(tx, storedMentions, extractedMentions),
-    deletedCount: await deleteUnreviewedMentions(tx, obsoleteMentions),
+    insertedCount: await insertMentions(transaction, video, newMentions),
+    updatedCount: await updateMentions(transaction, storedMentions, extractedMentions),
+    deletedCount: await deleteUnreviewedMentions(transaction, obsoleteMentions),
   };
 }

@@ -95,16 +95,17 @@ export const videoItemSchema = z
   }));
 
 /**
- * A reply without results can omit `items`, but it has `kind`. Requiring one of the two keeps
+ * A reply without results can omit `items`, but not every field. Requiring one of them keeps
  * unrelated JSON, such as `{}` from a proxy, from marking every requested video as removed.
  */
 export const listReplySchema = z
   .object({
     kind: z.string().optional(),
+    pageInfo: z.object({}).optional(),
     items: z.array(z.unknown()).optional(),
     nextPageToken: z.string().optional(),
   })
-  .refine((reply) => reply.kind ?? reply.items, "has neither kind nor items");
+  .refine((reply) => reply.items ?? reply.kind ?? reply.pageInfo, "is not a list");
 
 export const errorReplySchema = z
   .object({

@@ -15,7 +15,7 @@ export interface Decision {
 
 /** Returns the number of reports that the decision resolved. */
 async function applyDecision(
-  tx: Queryable,
+  transaction: Queryable,
   mentionId: string,
   { reviewStatus, correction = {} }: Decision,
   now: Date,
@@ -23,7 +23,7 @@ async function applyDecision(
   if (!idSchema.safeParse(mentionId).success) {
     throw new Error(`mentionId must be a UUID, got "${mentionId}"`);
   }
-  const [mention] = await tx
+  const [mention] = await transaction
     .update(mentions)
     .set({ reviewStatus, ...correction })
     .from(videos)
@@ -33,9 +33,9 @@ async function applyDecision(
   if (mention.hasPaidPromotion && correction.sponsorship === null) {
     throw new Error(`mention ${mentionId} stays sponsored: its video declares paid promotion`);
   }
-  if (Object.keys(correction).length > 0) await saveCorrection(tx, mentionId, correction);
+  if (Object.keys(correction).length > 0) await saveCorrection(transaction, mentionId, correction);
 
-  const resolvedReports = await tx
+  const resolvedReports = await transaction
     .update(mentionReports)
     .set({ resolvedAt: now })
     .where(and(eq(mentionReports.mentionId, mentionId), isNull(mentionReports.resolvedAt)));
@@ -49,9 +49,9 @@ export async function decideMentions(
   decision: Decision,
 ): Promise<number> {
   let resolvedReportCount = 0;
-  await db.transaction(async (tx) => {
+  await db.transaction(async (transaction) => {
     for (const mentionId of mentionIds) {
-      resolvedReportCount += await applyDecision(tx, mentionId, decision, clock.now());
+      resolvedReportCount += await applyDecision(transaction, mentionId, decision, clock.now());
     }
   });
   await refreshCatalog(db, clock.now());

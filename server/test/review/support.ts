@@ -1,0 +1,14 @@
+import { createMentionsCommand } from "../../src/cli/mentions-command.js";
+import { mentionReports } from "../../src/db/schema/mentions.js";
+import { executeCommand } from "../runs/execute-command.js";
+import { db } from "../support/context.js";
+
+export function runMentionsCommand(...commandArguments) {
+  return executeCommand(createMentionsCommand(), commandArguments);
+}
+
+export async function createReport(mention, values = {}) {
+  await db
+    .insert(mentionReports)
+    .values({ mentionId: mention.id, reason: "wrong_time", ...values });
+}
