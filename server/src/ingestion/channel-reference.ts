@@ -8,7 +8,7 @@ const HANDLE_PATTERN = /^@[\p{L}\p{M}\p{N}._·-]{1,100}$/u;
 const CHANNEL_URL_PATTERN =
   /^(?:https?:\/\/)?(?:www\.|m\.)?youtube\.com\/(?:channel\/|(?=@))([^/?#]+)/i;
 
-export type ChannelReference = { handle: string } | { channelId: string };
+type ChannelReference = { handle: string } | { channelId: string };
 
 /** Parses an @handle, a channel URL or a channel id. Handles are case-insensitive. */
 export function parseChannelReference(reference: string): ChannelReference {

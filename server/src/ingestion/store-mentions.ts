@@ -1,11 +1,17 @@
 import { eq, inArray } from "drizzle-orm";
-import { differenceBy } from "es-toolkit";
+import { differenceBy, keyBy, partition } from "es-toolkit";
 import type { Queryable } from "../db/client.js";
 import { mentions } from "../db/schema/mentions.js";
 import type { videos } from "../db/schema/videos.js";
-import type { ExtractedMention } from "../extraction/types.js";
-import { applyCorrection } from "../review/corrections.js";
+import type { ExtractedMention, Sponsorship } from "../extraction/types.js";
+import { getCorrection } from "../review/corrections.js";
 import { hasChanges } from "./row-changes.js";
+
+const PAID_PROMOTION: Sponsorship = {
+  reason: "paid_promotion",
+  source: "platform",
+  evidence: null,
+};
 
 type Video = typeof videos.$inferSelect;
 type StoredMention = typeof mentions.$inferSelect;
@@ -32,16 +38,16 @@ async function insertMentions(
 
 async function updateMentions(
   transaction: Queryable,
+  video: Video,
   storedMentions: StoredMention[],
-  extractedMentions: ExtractedMention[],
+  extractedByProductId: Record<string, ExtractedMention>,
 ): Promise<number> {
   let updatedCount = 0;
   for (const stored of storedMentions) {
-    const extracted = extractedMentions.find(({ productId }) => productId === stored.productId);
-    if (!extracted) continue;
-    const values = stored.reviewStatus
-      ? await applyCorrection(transaction, stored.id, extracted)
-      : extracted;
+    const correction = stored.reviewStatus ? await getCorrection(transaction, stored.id) : {};
+    const values = { ...extractedByProductId[stored.productId], ...correction };
+    // A paid promotion that is declared after the operator's review also covers that mention.
+    if (video.hasPaidPromotion) values.sponsorship ??= PAID_PROMOTION;
     if (!hasChanges(stored, values)) continue;
     await transaction.update(mentions).set(values).where(eq(mentions.id, stored.id));
     updatedCount++;
@@ -49,18 +55,18 @@ async function updateMentions(
   return updatedCount;
 }
 
-async function deleteUnreviewedMentions(
+async function deleteMentions(
   transaction: Queryable,
   obsoleteMentions: StoredMention[],
 ): Promise<number> {
-  const ids = obsoleteMentions.filter(({ reviewStatus }) => !reviewStatus).map(({ id }) => id);
+  const ids = obsoleteMentions.map(({ id }) => id);
   if (ids.length > 0) await transaction.delete(mentions).where(inArray(mentions.id, ids));
   return ids.length;
 }
 
 /**
- * Makes a video's stored mentions match `extractedMentions`, inside `transaction`. It writes
- * only the differences, so ids are stable, and it keeps the operator's decisions and corrections.
+ * Makes a video's stored mentions match `extractedMentions`. It writes only the differences, so ids
+ * are stable, and it keeps the operator's decisions and corrections.
  */
 export async function storeMentions(
   transaction: Queryable,
@@ -73,11 +79,14 @@ export async function storeMentions(
     .from(mentions)
     .where(eq(mentions.videoId, video.id))
     .for("update");
+  const extractedByProductId = keyBy(extractedMentions, getProductId);
   const newMentions = differenceBy(extractedMentions, storedMentions, getProductId);
-  const obsoleteMentions = differenceBy(storedMentions, extractedMentions, getProductId);
+  const [keptMentions, obsoleteMentions] = partition(storedMentions, (stored) => {
+    return stored.productId in extractedByProductId || stored.reviewStatus !== null;
+  });
   return {
     insertedCount: await insertMentions(transaction, video, newMentions),
-    updatedCount: await updateMentions(transaction, storedMentions, extractedMentions),
-    deletedCount: await deleteUnreviewedMentions(transaction, obsoleteMentions),
+    updatedCount: await updateMentions(transaction, video, keptMentions, extractedByProductId),
+    deletedCount: await deleteMentions(transaction, obsoleteMentions),
   };
 }

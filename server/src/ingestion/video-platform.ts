@@ -12,7 +12,7 @@ export interface PlatformChannel {
 }
 
 /** The columns of `videos` that the platform supplies. */
-export interface VideoDetails {
+interface VideoDetails {
   title: string;
   description: string;
   publishedAt: Date;

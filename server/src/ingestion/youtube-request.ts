@@ -15,7 +15,7 @@ export interface RequestTiming {
   retryDelayMs?: number;
 }
 
-export type SendRequest = (
+type SendRequest = (
   resource: string,
   parameters: Record<string, string | number | undefined>,
 ) => Promise<unknown>;

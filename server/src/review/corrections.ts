@@ -1,7 +1,6 @@
 import { eq, sql } from "drizzle-orm";
 import type { Queryable } from "../db/client.js";
 import { mentionCorrections, type Correction } from "../db/schema/corrections.js";
-import type { ExtractedMention } from "../extraction/types.js";
 
 /** Adds the fields of `correction` to the mention's earlier corrections. */
 export async function saveCorrection(
@@ -18,20 +17,10 @@ export async function saveCorrection(
     });
 }
 
-/** Returns `extracted` with the operator's corrections to the mention `mentionId`. */
-export async function applyCorrection(
-  db: Queryable,
-  mentionId: string,
-  extracted: ExtractedMention,
-): Promise<ExtractedMention> {
+export async function getCorrection(db: Queryable, mentionId: string): Promise<Correction> {
   const [row] = await db
     .select()
     .from(mentionCorrections)
     .where(eq(mentionCorrections.mentionId, mentionId));
-  const corrected = { ...extracted, ...row?.correction };
-  // No correction hides a paid promotion that the creator declared afterwards.
-  if (extracted.sponsorship?.reason === "paid_promotion") {
-    corrected.sponsorship ??= extracted.sponsorship;
-  }
-  return corrected;
+  return row?.correction ?? {};
 }

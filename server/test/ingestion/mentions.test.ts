@@ -198,4 +198,14 @@ describe("an operator's decision", () => {
 
     expect(await listMentions()).toMatchObject([{ sponsored: true }]);
   });
+
+  it("applies a later paid promotion to a mention that is no longer extracted", async () => {
+    const { ingest, video } = await ingestOneVideo();
+    await decideOnlyMention("approved");
+    Object.assign(video, { description: "Thanks for watching", hasPaidPromotion: true });
+
+    await ingest();
+
+    expect(await listMentions()).toMatchObject([{ sponsored: true }]);
+  });
 });
