@@ -1,3 +1,4 @@
+import { formatPrice } from "../format-price.js";
 import type { PushMessage } from "./push-sender.js";
 
 /** Also keeps every payload below the 4,096 bytes that APNs and FCM accept. */
@@ -25,10 +26,6 @@ function truncateName(name: string): string {
   const characters = [...name];
   if (characters.length <= MAX_NAME_LENGTH) return name;
   return `${characters.slice(0, MAX_NAME_LENGTH - 1).join("")}…`;
-}
-
-function formatPrice(price: string, currency: string): string {
-  return Number(price).toLocaleString("en-US", { style: "currency", currency });
 }
 
 export function createPriceDropMessage(drop: PriceDrop): PushMessage {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lte, sql, type SQLWrapper } from "drizzle-orm";
+import { and, inArray, isNotNull, lte, sql, type SQLWrapper } from "drizzle-orm";
 import type { Queryable } from "../db/client.js";
 import { notifications } from "../db/schema/notifications.js";
 import { users } from "../db/schema/users.js";

@@ -53,19 +53,25 @@ export async function preparePostAlerts(
   notificationIds: string[],
   now: Date,
 ): Promise<PushMessage[]> {
-  const posts = await db
+  // The limit makes PostgreSQL look up each notification's own follow. With a plain join it reads
+  // all of the creator's followers for every batch.
+  const post = db
     .select({
-      id: notifications.id,
-      refId: notifications.refId,
       creatorName: creators.name,
       videoTitle: videos.title,
-      productCount: db.$count(mentions, isVisibleMentionOfVideo),
+      productCount: db.$count(mentions, isVisibleMentionOfVideo).as("product_count"),
     })
     .from(follows)
     .innerJoin(videos, eq(videos.creatorId, follows.creatorId))
     .innerJoin(creators, eq(creators.id, follows.creatorId))
     .innerJoin(users, eq(users.id, follows.userId))
-    .innerJoin(notifications, isNotificationOfPost)
-    .where(and(inArray(notifications.id, notificationIds), isPostAlertDue(db, now)));
-  return posts.map(createCreatorPostMessage);
+    .where(and(isNotificationOfPost, isPostAlertDue(db, now)))
+    .limit(1)
+    .as("post");
+  const rows = await db
+    .select()
+    .from(notifications)
+    .crossJoinLateral(post)
+    .where(inArray(notifications.id, notificationIds));
+  return rows.map((row) => createCreatorPostMessage({ ...row.notifications, ...row.post }));
 }

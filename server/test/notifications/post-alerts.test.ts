@@ -67,6 +67,12 @@ it("sends one push for a video, with its number of visible products", async () =
   ]);
 });
 
+it("uses the singular for a video with one product", async () => {
+  await createPost();
+
+  expect(await runAlertCycle()).toMatchObject([{ body: "See the product in “Morning routine”" }]);
+});
+
 it("alerts each follower of the creator, and no one else", async () => {
   const { creator } = await createPost();
   await createFollower(creator, "second-phone");
