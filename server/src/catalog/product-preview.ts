@@ -1,7 +1,6 @@
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import { brands, products } from "../db/schema/products.js";
-import { MAX_OFFER_AGE_MS } from "../prices/freshness.js";
-import { subtractMilliseconds } from "../time.js";
+import { isOutdated } from "../prices/freshness.js";
 import type { ProductPreview } from "./schemas.js";
 
 /** The input of `toProductPreview`. The query joins `products` and `brands`. */
@@ -22,8 +21,7 @@ export type PreviewRow = SelectResultFields<typeof previewColumns>;
 export function toProductPreview(row: PreviewRow, now: Date): ProductPreview {
   const { priceCheckedAt, ...preview } = row;
   // The stored status is only as recent as the worker's last run.
-  const isStale =
-    priceCheckedAt !== null && priceCheckedAt < subtractMilliseconds(now, MAX_OFFER_AGE_MS);
+  const isStale = priceCheckedAt !== null && isOutdated(priceCheckedAt, now);
   if (isStale && preview.priceStatus === "current") return { ...preview, priceStatus: "outdated" };
   return preview;
 }

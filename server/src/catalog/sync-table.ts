@@ -1,16 +1,13 @@
-import { getTableColumns, sql, type SQL, type SQLChunk, type SQLWrapper } from "drizzle-orm";
+import { getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { getTableConfig, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 import type { Queryable } from "../db/client.js";
+import { toBatchRelation } from "../products/bulk-rows.js";
 
-function joinWithCommas(chunks: SQLChunk[]): SQL {
-  return sql.join(chunks, sql`, `);
-}
-
-function listColumns(columns: PgColumn[], qualifier = sql.empty()): SQL {
-  return joinWithCommas(
-    columns.map(({ name }) => sql`${qualifier}${sql.identifier(toSnakeCase(name))}`),
-  );
+function listColumns(columns: PgColumn[], qualifier = ""): SQL {
+  const identifiers = columns.map(({ name }) => sql.identifier(toSnakeCase(name)));
+  const references = identifiers.map((identifier) => sql`${sql.raw(qualifier)}${identifier}`);
+  return sql.join(references, sql`, `);
 }
 
 /**
@@ -19,33 +16,36 @@ function listColumns(columns: PgColumn[], qualifier = sql.empty()): SQL {
  */
 export async function syncTable(db: Queryable, table: PgTable, query: SQLWrapper): Promise<void> {
   const { columns, primaryKeys } = getTableConfig(table);
-  const keyColumns = primaryKeys[0]?.columns ?? columns.filter((column) => column.primary);
-  const columnList = listColumns(columns);
+  const keys = primaryKeys[0]?.columns ?? columns.filter((column) => column.primary);
 
+  // A row of `differences` holds the expected values, which are null for a row to delete.
   await db.execute(sql`
-    with expected (${columnList}) as (${query.getSQL()}),
-    deleted as (
-      delete from ${table} as actual where not exists (
-        select from expected
-        where (${listColumns(keyColumns, sql`expected.`)}) = (${listColumns(keyColumns, sql`actual.`)})
+    with expected (${listColumns(columns)}) as (${query.getSQL()}),
+    differences as (
+      select expected.*, actual
+      from expected full join ${table} as actual using (${listColumns(keys)})
+      where (${listColumns(columns, "expected.")})
+        is distinct from (${listColumns(columns, "actual.")})
+    ),
+    deletions as (
+      delete from ${table} where (${listColumns(keys)}) in (
+        select ${listColumns(keys, "(actual).")}
+        from differences where (${listColumns(keys)}) is null
       )
     )
-    insert into ${table} (${columnList})
-    select ${columnList} from expected except select ${columnList} from ${table}
-    on conflict (${listColumns(keyColumns)})
-    do update set (${columnList}) = row(${listColumns(columns, sql`excluded.`)})
+    insert into ${table} (${listColumns(columns)})
+    select ${listColumns(columns)} from differences where (${listColumns(keys)}) is not null
+    on conflict (${listColumns(keys)})
+    do update set (${listColumns(columns)}) = row(${listColumns(columns, "excluded.")})
   `);
 }
 
-/** `syncTable` for `rows` that were computed in TypeScript. They are sent as one JSON parameter. */
+/** `syncTable` for `rows` that were computed in TypeScript. */
 export async function syncTableRows<Table extends PgTable>(
   db: Queryable,
   table: Table,
   rows: Table["$inferSelect"][],
 ): Promise<void> {
-  const definitions = Object.entries(getTableColumns(table)).map(([key, column]) => {
-    return sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`;
-  });
-  const records = sql`json_to_recordset(${JSON.stringify(rows)})`;
-  await syncTable(db, table, sql`select * from ${records} as (${joinWithCommas(definitions)})`);
+  const batch = toBatchRelation<string>(getTableColumns(table), rows);
+  await syncTable(db, table, sql`select * from ${batch}`);
 }

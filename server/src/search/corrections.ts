@@ -1,14 +1,20 @@
 import { gte, min, sql } from "drizzle-orm";
+import { difference, partition } from "es-toolkit";
 import type { Queryable } from "../db/client.js";
 import { searchTerms } from "../db/schema/stats.js";
-import { splitWords } from "./terms.js";
+import { splitWords, type Alternatives } from "./terms.js";
 
 /** With the space, "lipoil" is one edit from "lip oil". */
 const EDIT_CHARACTERS = [..."abcdefghijklmnopqrstuvwxyz "];
 
 /** Nearly every shorter word is one edit from the prefix of some term. */
-const MIN_CORRECTED_WORD_LENGTH = 3;
+const MIN_EDITED_LENGTH = 3;
 const MAX_CORRECTION_COUNT = 50;
+
+interface Correction {
+  words: string[];
+  editedWords: string[];
+}
 
 /** For each word that is a prefix of a search term, whether it is also a whole term. */
 type TermMatches = Map<string, "term" | "prefix">;
@@ -29,12 +35,13 @@ function listEdits(text: string): string[] {
   return [...edits];
 }
 
-function listCandidates(words: string[]): string[][] {
-  const isAllowed = (word: string): boolean =>
-    word.length >= MIN_CORRECTED_WORD_LENGTH || words.includes(word);
-  return listEdits(words.join(" "))
+function listCandidates(text: string): Correction[] {
+  const typedWords = splitWords(text);
+  return listEdits(text)
     .map(splitWords)
-    .filter((candidate) => candidate.length > 0 && candidate.every(isAllowed));
+    .filter((words) => words.length > 0)
+    .map((words) => ({ words, editedWords: difference(words, typedWords) }))
+    .filter(({ editedWords }) => editedWords.every((word) => word.length >= MIN_EDITED_LENGTH));
 }
 
 async function matchTerms(db: Queryable, words: string[]): Promise<TermMatches> {
@@ -53,23 +60,18 @@ async function matchTerms(db: Queryable, words: string[]): Promise<TermMatches> 
 }
 
 /**
- * Lists the queries that are one typo from `words` and consist of known words, in groups to try in
- * order: corrections to a whole term ("nras" to "nars"), then to a prefix ("eras" of "eraser").
+ * Lists the word lists that are one typo from the normalized `text` and hold only known words, in
+ * groups to try in order: corrections to a whole term ("nras" to "nars"), then to a prefix ("eras").
  */
-export async function listCorrectionGroups(db: Queryable, words: string[]): Promise<string[][][]> {
-  const candidates = listCandidates(words);
-  const matches = await matchTerms(db, candidates.flat());
-  const corrections = candidates.filter((candidate) =>
-    candidate.every((word) => matches.has(word)),
-  );
-
-  const isWholeTermCorrection = (correction: string[]): boolean =>
-    correction.every((word) => words.includes(word) || matches.get(word) === "term");
-  const groups = [
-    corrections.filter(isWholeTermCorrection),
-    corrections.filter((correction) => !isWholeTermCorrection(correction)),
-  ];
+export async function listCorrectionGroups(db: Queryable, text: string): Promise<Alternatives[]> {
+  const candidates = listCandidates(text);
+  const candidateWords = candidates.flatMap(({ words }) => words);
+  const matches = await matchTerms(db, candidateWords);
+  const corrections = candidates.filter(({ words }) => words.every((word) => matches.has(word)));
+  const groups = partition(corrections, ({ editedWords }) => {
+    return editedWords.every((word) => matches.get(word) === "term");
+  });
   return groups
     .filter((group) => group.length > 0)
-    .map((group) => group.slice(0, MAX_CORRECTION_COUNT));
+    .map((group) => group.slice(0, MAX_CORRECTION_COUNT).map(({ words }) => words));
 }

@@ -17,14 +17,16 @@ import {
 import { creators } from "../db/schema/videos.js";
 import { listCorrectionGroups } from "./corrections.js";
 import type { SearchResults } from "./routes.js";
-import { splitWords } from "./terms.js";
+import { normalizeText, splitWords, type Alternatives } from "./terms.js";
 
 const MAX_PRODUCT_COUNT = 20;
 const MAX_CREATOR_COUNT = 10;
+/** Folding can lengthen a query many times, and the cost of correcting it is quadratic. */
+const MAX_TEXT_LENGTH = 100;
 const EMPTY_RESULTS: SearchResults = { products: [], creators: [] };
 
 /** Matches a document that has every word of one alternative as a prefix: "lip:* & oil:* | …". */
-function toTsquery(alternatives: string[][]): SQL {
+function toTsquery(alternatives: Alternatives): SQL {
   const conjunctions = alternatives.map((words) => words.map((word) => `${word}:*`).join(" & "));
   return sql`${conjunctions.join(" | ")}::tsquery`;
 }
@@ -61,7 +63,7 @@ function findCreators(db: Queryable, tsquery: SQL): Promise<Creator[]> {
 
 async function findResults(
   db: Queryable,
-  alternatives: string[][],
+  alternatives: Alternatives,
   now: Date,
 ): Promise<SearchResults | undefined> {
   const tsquery = toTsquery(alternatives);
@@ -75,16 +77,17 @@ async function findResults(
 /** Finds products and creators by word prefixes. A typo is assumed only when nothing matches. */
 export async function searchCatalog(
   db: Queryable,
-  text: string,
+  query: string,
   now: Date,
 ): Promise<SearchResults> {
+  const text = normalizeText(query).slice(0, MAX_TEXT_LENGTH);
   const words = splitWords(text);
   if (words.length === 0) return EMPTY_RESULTS;
 
   const results = await findResults(db, [words], now);
   if (results) return results;
 
-  for (const corrections of await listCorrectionGroups(db, words)) {
+  for (const corrections of await listCorrectionGroups(db, text)) {
     const correctedResults = await findResults(db, corrections, now);
     if (correctedResults) return correctedResults;
   }

@@ -9,16 +9,24 @@ const INNER_PUNCTUATION_PATTERN = /['‘’`´.·]/g;
 /** Any punctuation or symbol, e.g. "-" in "anti-aging". */
 const PUNCTUATION_PATTERN = /[^a-z\d\s]/g;
 
+/** Spaces, punctuation and symbols between words, e.g. " & " in "fenn & tarrow". */
+const SEPARATOR_PATTERN = /[^a-z\d]+/;
+
 /** A symbol that is read as "and", e.g. in "fenn & tarrow" and "lip + cheek". */
 const CONJUNCTION_PATTERN = /&| \+ /g;
 
-function matchWords(foldedText: string): string[] {
-  return foldedText.match(WORD_PATTERN) ?? [];
+/** Word lists of which a search result matches at least one, e.g. [["lip", "oil"], ["lipid"]]. */
+export type Alternatives = string[][];
+
+/** Folds `text` to letters, digits and single spaces: "L’Oréal SPF50+" gives "loreal spf50". */
+export function normalizeText(text: string): string {
+  const chunks = foldText(text).replace(INNER_PUNCTUATION_PATTERN, "").split(SEPARATOR_PATTERN);
+  return chunks.join(" ").trim();
 }
 
-/** Splits `text` into words of ASCII letters or digits, which are safe inside a tsquery. */
-export function splitWords(text: string): string[] {
-  return matchWords(foldText(text).replace(INNER_PUNCTUATION_PATTERN, ""));
+/** Splits `foldedText` into words of ASCII letters or digits, which are safe inside a tsquery. */
+export function splitWords(foldedText: string): string[] {
+  return foldedText.match(WORD_PATTERN) ?? [];
 }
 
 /**
@@ -28,13 +36,13 @@ export function splitWords(text: string): string[] {
 export function listTerms(text: string): string[] {
   const foldedText = foldText(text);
   return [
-    ...splitWords(foldedText),
-    ...matchWords(foldedText.replace(CONJUNCTION_PATTERN, " and ")),
-    ...matchWords(foldedText.replace(PUNCTUATION_PATTERN, "")),
+    ...splitWords(normalizeText(text)),
+    ...splitWords(foldedText.replace(CONJUNCTION_PATTERN, " and ")),
+    ...splitWords(foldedText.replace(PUNCTUATION_PATTERN, "")),
   ];
 }
 
 /** `listTerms` for a brand or creator, whose name is also typed as one word: "larocheposay". */
 export function listNameTerms(name: string): string[] {
-  return [...listTerms(name), ...matchWords(splitWords(name).join(""))];
+  return [...listTerms(name), ...splitWords(normalizeText(name).replaceAll(" ", ""))];
 }
