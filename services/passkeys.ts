@@ -1,0 +1,17 @@
+import type {
+  PasskeyAuthenticationCredential,
+  PasskeyAuthenticationOptions,
+  PasskeyRegistrationCredential,
+  PasskeyRegistrationOptions,
+} from "@/lib/api/generated";
+
+/** Both credential methods resolve to null when the user dismisses the system's dialog. */
+export interface Passkeys {
+  isSupported(): boolean;
+  createCredential(
+    options: PasskeyRegistrationOptions,
+  ): Promise<PasskeyRegistrationCredential | null>;
+  getCredential(
+    options: PasskeyAuthenticationOptions,
+  ): Promise<PasskeyAuthenticationCredential | null>;
+}
