@@ -1,0 +1,5 @@
+import { selectIsOffline, useConnectionStore } from "@/lib/stores/connection";
+
+export function useIsOffline(): boolean {
+  return useConnectionStore(selectIsOffline);
+}
