@@ -1,0 +1,11 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import type { ColorName } from "@/constants/theme";
+import { useThemeColors } from "@/hooks/use-theme-colors";
+
+export function Spinner({ color = "primary" }: { color?: ColorName }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  return <ActivityIndicator aria-label={t("common.loading")} color={colors[color]} />;
+}
