@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionHeading } from "@/components/sign-in/action-heading";
+import { AddPasskeyButton } from "@/components/sign-in/add-passkey-button";
+import { CodeStep } from "@/components/sign-in/code-step";
+import { EmailForm } from "@/components/sign-in/email-form";
+import { LegalConsent } from "@/components/sign-in/legal-consent";
+import { PasskeySignIn } from "@/components/sign-in/passkey-sign-in";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ModalScreen } from "@/components/ui/modal-screen";
+import { useUserId } from "@/hooks/account/use-user-id";
+import { useResumeOnClose } from "@/hooks/use-resume-on-close";
+import { useRuntime } from "@/hooks/use-runtime";
+import type { SignInResult } from "@/lib/api/generated";
+import type { ScreenProps } from "@/lib/navigation";
+
+export function SignInScreen({ route, navigation }: ScreenProps<"SignIn">): ReactElement {
+  const { t } = useTranslation();
+  const { action, hasSessionExpired } = route.params;
+  const arePasskeysSupported = useRuntime().passkeys.isSupported();
+  const isSignedIn = useUserId() !== undefined;
+  const [step, setStep] = useState<"email" | "code" | "passkeyOffer">("email");
+  const [email, setEmail] = useState("");
+  const headingType = action?.type ?? (hasSessionExpired ? "expired" : "default");
+  const closeScreen = (): void => navigation.goBack();
+
+  useResumeOnClose(action, isSignedIn);
+
+  function handleCodeSent(recipient: string): void {
+    setEmail(recipient);
+    setStep("code");
+  }
+
+  function handleEmailSignIn({ isNewUser }: SignInResult): void {
+    if (isNewUser && arePasskeysSupported) setStep("passkeyOffer");
+    else closeScreen();
+  }
+
+  return (
+    <ModalScreen>
+      {step === "email" && (
+        <>
+          <ActionHeading action={action} textKey={`signIn.headings.${headingType}`} />
+          <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
+          {arePasskeysSupported && <PasskeySignIn onSignedIn={closeScreen} />}
+          <LegalConsent />
+        </>
+      )}
+      {step === "code" && (
+        <CodeStep email={email} onBack={() => setStep("email")} onSignedIn={handleEmailSignIn} />
+      )}
+      {step === "passkeyOffer" && (
+        <EmptyState
+          icon="finger-print"
+          title={t("signIn.offerTitle")}
+          message={t("signIn.offerMessage")}
+        >
+          <AddPasskeyButton onAdded={closeScreen} />
+          <Button variant="plain" size="medium" title={t("common.notNow")} onPress={closeScreen} />
+        </EmptyState>
+      )}
+    </ModalScreen>
+  );
+}
