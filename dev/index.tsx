@@ -1,0 +1,19 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
+import { App } from "@/app/app";
+import { createDevServices } from "./dev-services";
+import { SystemOverlay } from "./system-overlay";
+
+const services = createDevServices();
+
+function DevApp(): ReactElement {
+  return (
+    <>
+      <App services={services} />
+      <SystemOverlay />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);
