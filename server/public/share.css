@@ -24,7 +24,7 @@ strong {
 }
 
 .product-image {
-  aspect-ratio: 1;
+  aspect-ratio: 4 / 5;
   border-radius: 20px;
   background: var(--photo-background);
   object-fit: contain;
@@ -51,9 +51,19 @@ strong {
 
 .hero {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr));
   align-items: center;
   gap: 20px 56px;
+}
+
+.hero > .product-image {
+  justify-self: center;
+  max-width: 440px;
+}
+
+@media (min-width: 720px) {
+  .hero {
+    grid-template-columns: 4fr 5fr;
+  }
 }
 
 .hero-body {
@@ -97,7 +107,7 @@ strong {
   gap: 4px 8px;
 }
 
-.price-status {
+.caution {
   color: var(--sponsored);
   font-size: 0.8125rem;
 }
@@ -218,7 +228,7 @@ a:hover strong:not(.price) {
 }
 
 .product-row .product-image {
-  width: 72px;
+  width: 64px;
   border-radius: 12px;
 }
 

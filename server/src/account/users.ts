@@ -9,7 +9,7 @@ import type { User } from "./schemas.js";
 
 const FREE_SAVE_LIMIT = 10;
 
-export function toUser(row: typeof users.$inferSelect, now: Date): User {
+function toUser(row: typeof users.$inferSelect, now: Date): User {
   const isPro = row.proExpiresAt !== null && row.proExpiresAt > now;
   return { ...row, tier: isPro ? "pro" : "free", saveLimit: isPro ? null : FREE_SAVE_LIMIT };
 }

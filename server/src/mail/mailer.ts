@@ -5,7 +5,7 @@ import { AppError } from "../errors.js";
 import type { MailConfig } from "./config.js";
 
 // The app abandons a request after 10 seconds, and the reply must reach it before that.
-const SEND_TIMEOUT_MS = 8000;
+const SEND_TIMEOUT_MS = 7000;
 
 export interface MailMessage {
   to: string;

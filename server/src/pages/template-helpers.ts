@@ -6,10 +6,10 @@ const DATE_FORMAT = new Intl.DateTimeFormat(LOCALE, { dateStyle: "medium", timeZ
 const COMPACT_NUMBER_FORMAT = new Intl.NumberFormat(LOCALE, { notation: "compact" });
 
 const LABEL_BY_SPONSORSHIP_REASON: Record<Sponsorship["reason"], string> = {
-  paid_promotion: "Includes paid promotion",
-  paid_by_brand: "Paid by the brand",
+  paid_promotion: "Paid promotion",
+  paid_by_brand: "Paid for by the brand",
   gifted_by_brand: "Gifted by the brand",
-  video_disclosure: "Video marked as an ad",
+  video_disclosure: "Marked as an ad",
 };
 
 const LABEL_BY_PRICE_STATUS = {

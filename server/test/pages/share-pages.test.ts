@@ -65,7 +65,7 @@ describe("product page", () => {
   it("shows a sponsored quote with its badge and reason", async () => {
     const html = await getProductPage({ sponsored: true });
 
-    expect(html).toContain("Includes paid promotion");
+    expect(html).toContain("Paid promotion");
     expect(html).toContain("badge-sponsored");
     expect(html).not.toContain("badge-organic");
   });
