@@ -1,6 +1,6 @@
 import type { CatalogIndex } from "../catalog-index.js";
 import { getSpanTokens } from "../text/passages.js";
-import { isFunctionWord, type Span, type Token } from "../text/tokens.js";
+import { isConnector, isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import type { Anchor } from "./anchors.js";
 import { findCandidateProducts, resolveStems } from "./brand-vocabulary.js";
 import type { IndexedProduct, NameTerm } from "./product-names.js";
@@ -20,10 +20,11 @@ interface KnownToken {
   stems: string[];
 }
 
+const MIN_SINGLE_TERM_WEIGHT = 0.5;
 const MAX_GAP_TOKEN_COUNT = 3;
 const MAX_GAP_CONTENT_WORD_COUNT = 2;
 
-/** A function word is part of a name only in its position there: "Fit Me", but not "fit for me". */
+/** A function word is part of a name only in its position there: "Fit Me", but not "fit, trust me". */
 function isInNamePosition(
   anchor: Anchor,
   terms: NameTerm[],
@@ -35,7 +36,10 @@ function isInNamePosition(
   if (termIndex === 0 && index === anchor.end) return true;
   return [-1, 1].some((step) => {
     const neighbor = terms[termIndex + step];
-    return neighbor !== undefined && neighbor.stem === tokens[index + step]?.stem;
+    const adjacentToken = [tokens[index + step], tokens[index + 2 * step]].find(
+      (token) => token && !isConnector(token),
+    );
+    return neighbor !== undefined && neighbor.stem === adjacentToken?.stem;
   });
 }
 
@@ -73,6 +77,16 @@ function canExtend(
   return gap.length === 0 && terms.some((term) => term === nextTerm);
 }
 
+/** One common word out of a longer name identifies nothing, and hashtags are search keywords. */
+function isWorthScoring(alignment: Alignment): boolean {
+  const { anchor, product, matchedTerms } = alignment;
+  const isSpecific =
+    matchedTerms.length > 1 ||
+    matchedTerms.some((term) => term.weight >= MIN_SINGLE_TERM_WEIGHT) ||
+    product.terms.every((term) => term.isOptional || matchedTerms.includes(term));
+  return isSpecific && getSpanTokens(anchor.passage, alignment).some(({ type }) => type === "word");
+}
+
 function alignProduct(
   anchor: Anchor,
   product: IndexedProduct,
@@ -101,7 +115,7 @@ function alignProduct(
       });
     }
   }
-  return alignments;
+  return alignments.filter(isWorthScoring);
 }
 
 /** Aligns the text around `anchor` with the name of each product that shares a word with it. */

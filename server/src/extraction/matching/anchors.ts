@@ -1,6 +1,6 @@
 import { getNamePrefix, type CatalogIndex } from "../catalog-index.js";
 import type { Passage } from "../text/passages.js";
-import { isConnector, isFunctionWord, type Span } from "../text/tokens.js";
+import { isConnector, type Span } from "../text/tokens.js";
 import { isBrandSuffix, type BrandMatch } from "./find-brands.js";
 
 /** A position at which a product of `brands` may be named. Empty when the brand is not written there. */
@@ -24,6 +24,7 @@ export type BrandMatchesByPassage = Map<Passage, BrandMatch[]>;
 
 const MAX_TOKENS_BEFORE_BRAND = 10;
 const MAX_TOKENS_AFTER_BRAND = 14;
+const MAX_PREFIX_TOKEN_COUNT = 4;
 /** In a video with so few brands, any line may name one of their products. */
 const MAX_FEATURED_BRAND_COUNT = 3;
 
@@ -71,8 +72,11 @@ function anchorNamePrefixes(
 ): Anchor[] {
   const anchors: Anchor[] = [];
   passage.tokens.forEach((token, start) => {
-    const next = passage.tokens.slice(start + 1, start + 4).find((other) => !isConnector(other));
-    if (!next || (isFunctionWord(token) && isFunctionWord(next))) return;
+    if (isConnector(token) || !index.statistics.brandCountsByStem.has(token.stem)) return;
+    const next = passage.tokens
+      .slice(start + 1, start + MAX_PREFIX_TOKEN_COUNT)
+      .find((other) => !isConnector(other));
+    if (!next) return;
     const brands = index.brandsByNamePrefix.get(getNamePrefix([token, next])) ?? [];
     const namedBrands = brands.filter((brand) => videoBrands.has(brand));
     if (namedBrands.length > MAX_FEATURED_BRAND_COUNT) return;

@@ -1,8 +1,8 @@
 import { doubleMetaphone } from "double-metaphone";
-import { LRUCache } from "lru-cache";
 import { appendToGroup } from "../collections.js";
 import builtInAliases from "../data/brand-aliases.json" with { type: "json" };
 import brandWords from "../data/brand-words.json" with { type: "json" };
+import { memoizeByWord } from "../text/memoize.js";
 import { tokenizeText, type Token } from "../text/tokens.js";
 import type { BrandAlias } from "../types.js";
 
@@ -30,11 +30,8 @@ const COMMON_WORDS = new Set(brandWords.commonWords);
 const CONJUNCTIONS = new Set(["and", "n"]);
 const MAX_INITIALS_LENGTH = 2;
 
-const phoneticCodeCache = new LRUCache<string, string>({
-  max: 50_000,
-  // "A" encodes a leading vowel, which would make the code depend on where words are split.
-  memoMethod: (word) => doubleMetaphone(word)[0].replace("A", ""),
-});
+// "A" encodes a leading vowel, which would make the code depend on where words are split.
+const encodeWord = memoizeByWord((word) => doubleMetaphone(word)[0].replace("A", ""));
 
 /** Returns what a token adds to a key. "&", "and" and "n" are interchangeable, so they add nothing. */
 export function getKeyPart({ folded }: Token): string {
@@ -46,7 +43,7 @@ export function getKeyText(tokens: Token[]): string {
 }
 
 export function getPhoneticCode(tokens: Token[]): string {
-  return tokens.reduce((code, token) => code + phoneticCodeCache.memo(getKeyPart(token)), "");
+  return tokens.reduce((code, token) => code + encodeWord(getKeyPart(token)), "");
 }
 
 /** Lists a name and its short forms: "Rare Beauty by Selena Gomez", "Rare Beauty" and "Rare". */

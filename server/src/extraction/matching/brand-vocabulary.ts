@@ -10,6 +10,7 @@ import type { WordStatistics } from "./word-weights.js";
 export interface BrandVocabulary {
   /** Shortest name first. */
   productsByStem: Map<string, IndexedProduct[]>;
+  stemsByWord: Map<string, string>;
   /** Each word, and each pair of adjacent words written as one: "eyeshadow" for "Eye Shadow". */
   stemsBySpelling: Map<string, string[]>;
   spellingsByInitial: Map<string, string[]>;
@@ -52,7 +53,8 @@ export function buildBrandVocabulary(
   const spellingsByInitial = new Map<string, string[]>();
   for (const spelling of stemsBySpelling.keys())
     appendToGroup(spellingsByInitial, spelling.charAt(0), spelling);
-  return { productsByStem, stemsBySpelling, spellingsByInitial };
+  const stemsByWord = new Map(names.flat().map(({ word, stem }) => [word, stem]));
+  return { productsByStem, stemsByWord, stemsBySpelling, spellingsByInitial };
 }
 
 function sortLetters(word: string): string {
@@ -96,13 +98,13 @@ export function resolveStems(
     ...(SYNONYM_STEMS.get(token.word) ?? []),
   ]);
   tokens.forEach((token, start) => {
-    let compound = token.folded;
-    const maxEnd = Math.min(start + MAX_COMPOUND_TOKEN_COUNT, tokens.length);
-    for (let end = start + 2; end <= maxEnd; end += 1) {
-      compound += tokens[end - 1]?.folded;
-      const { stem } = getWordForms(compound);
-      if (!vocabulary.productsByStem.has(stem) || stem === token.stem) continue;
-      for (const stems of stemsByToken.slice(start, end)) stems.push(stem);
+    let prefix = token.folded;
+    for (let end = start + 2; end <= start + MAX_COMPOUND_TOKEN_COUNT; end += 1) {
+      const next = tokens[end - 1];
+      if (!next) break;
+      const stem = vocabulary.stemsByWord.get(prefix + next.word);
+      if (stem) stemsByToken.slice(start, end).forEach((stems) => stems.push(stem));
+      prefix += next.folded;
     }
   });
   return stemsByToken;

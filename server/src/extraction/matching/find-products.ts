@@ -7,7 +7,7 @@ import { MIN_VISIBLE_CONFIDENCE } from "../types.js";
 import { alignNames } from "./align-names.js";
 import { findAnchors, type BrandMatchesByPassage } from "./anchors.js";
 import type { IndexedProduct } from "./product-names.js";
-import { scoreCandidate, type Candidate } from "./score-candidates.js";
+import { scoreCandidates, type Candidate } from "./score-candidates.js";
 
 /** One occurrence of a product in a passage. The span includes the brand. */
 export interface ProductMatch extends Span {
@@ -101,8 +101,7 @@ export function findProducts(
 ): ProductMatch[] {
   const candidatesByPassage = new Map<Passage, Candidate[]>();
   for (const anchor of findAnchors(index, brandMatches)) {
-    for (const alignment of alignNames(index, anchor)) {
-      const candidate = scoreCandidate(alignment, index.statistics);
+    for (const candidate of scoreCandidates(alignNames(index, anchor), index.statistics)) {
       if (candidate.score >= MIN_SCORE)
         appendToGroup(candidatesByPassage, anchor.passage, candidate);
     }

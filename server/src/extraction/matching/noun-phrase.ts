@@ -10,20 +10,21 @@ import {
 import { createWordSet } from "../text/word-forms.js";
 import type { Alignment } from "./align-names.js";
 import { isBrandSuffix } from "./find-brands.js";
-import { isTypeWord } from "./product-types.js";
+import { isTypeWord, isVariantWord } from "./product-types.js";
 
 /** The words with which the creator names a product, of which an alignment may explain only some. */
 export interface NounPhrase {
+  aligned: Token[];
   /** Between the brand and the aligned words. */
   gap: Token[];
   /** The content words directly before the aligned words, and directly after them. */
   leading: Token[];
   trailing: Token[];
   /** The content words among the aligned words that the product's name lacks. */
-  inserted: Token[];
+  inner: Token[];
 }
 
-const MAX_EXTENSION_TOKEN_COUNT = 3;
+const MAX_EXTENSION_TOKEN_COUNT = 5;
 const PHRASE_TERMINATORS = createWordSet(words.phraseTerminators);
 
 export function isContentWord(token: Token): boolean {
@@ -61,7 +62,8 @@ function getTrailingWords({ anchor, end }: Alignment): Token[] {
   const trailing: Token[] = [];
   for (const token of tokens.slice(end, limit)) {
     const previous = tokens[end + trailing.length - 1];
-    const isShade = previous !== undefined && isTypeWord(previous) && !isTypeWord(token);
+    const isShade =
+      previous !== undefined && isTypeWord(previous) && !isTypeWord(token) && !isVariantWord(token);
     if (isShade || !isContentWord(token) || isClauseStart(tokens, end + trailing.length)) break;
     trailing.push(token);
   }
@@ -73,15 +75,17 @@ export function findNounPhrase(alignment: Alignment): NounPhrase {
   const { tokens } = anchor.passage;
   const gap =
     end <= anchor.start ? tokens.slice(end, anchor.start) : tokens.slice(anchor.end, start);
-  const inserted = getSpanTokens(anchor.passage, alignment).filter((token, offset) => {
+  const aligned = getSpanTokens(anchor.passage, alignment);
+  const inner = aligned.filter((token, offset) => {
     const index = start + offset;
     const isBrand = index >= anchor.start && index < anchor.end;
     return !isBrand && !tokenIndexes.includes(index) && isContentWord(token);
   });
   return {
+    aligned,
     gap: gap.filter((token) => !isBrandSuffix(token)),
     leading: getLeadingWords(alignment),
     trailing: getTrailingWords(alignment),
-    inserted,
+    inner,
   };
 }

@@ -4,7 +4,12 @@ import { createWordSet } from "../text/word-forms.js";
 import type { CatalogProduct } from "../types.js";
 import type { BrandIndex } from "./brand-index.js";
 import { matchBrandKey, type BrandMatch } from "./find-brands.js";
-import { detectProductType, isAccessory, type ProductType } from "./product-types.js";
+import {
+  detectProductType,
+  isAccessory,
+  isVariantWord,
+  type ProductType,
+} from "./product-types.js";
 import { getWordWeight, type WordStatistics } from "./word-weights.js";
 
 export interface NameTerm {
@@ -16,7 +21,6 @@ export interface NameTerm {
   omissionCost: number;
   /** Whether the name is complete without it. */
   isOptional: boolean;
-  /** Whether it sets a variant apart from the plain product, as "mini" does. */
   isVariant: boolean;
 }
 
@@ -38,10 +42,8 @@ export interface TokenizedProduct extends CatalogProduct {
 const POSITION_DECAY = 0.8;
 const SUBTITLE_COST_FACTOR = 0.15;
 /** Where a retailer's subtitle starts, e.g. " with Peptides", " - Holiday Edition" or " SPF 30". */
-const SUBTITLE_PATTERN =
-  /(?<=.{4})(?:\s(?:with|for|spf|broad spectrum|eau de)\b|\s?[-–—:]\s|\s\()/i;
+const SUBTITLE_PATTERN = /\s(?:with|for|pour|spf|broad spectrum|eau de)\b|\s?[-–—:]\s|\s\(/i;
 const OPTIONAL_WORDS = createWordSet(words.optionalWords);
-const VARIANT_WORDS = createWordSet(words.variantWords);
 
 function findOwnBrand(
   index: BrandIndex,
@@ -66,14 +68,17 @@ export function indexProduct(
     : product.tokens;
   const subtitleOffset = SUBTITLE_PATTERN.exec(product.name)?.index ?? Infinity;
   const terms = tokens
-    .filter((token) => !isConnector(token))
+    .filter(
+      (token, index) =>
+        !isConnector(token) && tokens.findIndex(({ stem }) => stem === token.stem) === index,
+    )
     .map((token, position) => {
       const { word, stem } = token;
       const weight = getWordWeight(statistics, token);
       const isOptional = token.startOffset > subtitleOffset || OPTIONAL_WORDS.has(word);
       const omissionCost =
         weight * POSITION_DECAY ** position * (isOptional ? SUBTITLE_COST_FACTOR : 1);
-      return { word, stem, weight, omissionCost, isOptional, isVariant: VARIANT_WORDS.has(word) };
+      return { word, stem, weight, omissionCost, isOptional, isVariant: isVariantWord(token) };
     });
 
   const isFragrance = product.category === "fragrance";

@@ -21,6 +21,7 @@ const TYPE_WORDS = createWordSet(
     .filter((pattern) => !pattern.includes(" ")),
 );
 const ACCESSORY_WORDS = createWordSet(productTypes.kinds.accessory);
+const VARIANT_WORDS = createWordSet(productTypes.variants);
 const FORMS_BY_WORD = new Map<string, string[]>();
 for (const [form, words] of Object.entries(productTypes.forms)) {
   for (const word of words) appendToGroup(FORMS_BY_WORD, getWordForms(word).word, form);
@@ -28,6 +29,11 @@ for (const [form, words] of Object.entries(productTypes.forms)) {
 
 export function isTypeWord(token: Token): boolean {
   return TYPE_WORDS.has(token.word);
+}
+
+/** Whether the word sets a variant apart from the plain product, as "mini" or "intense" does. */
+export function isVariantWord(token: Token): boolean {
+  return VARIANT_WORDS.has(token.word);
 }
 
 export function isAccessory(token: Token): boolean {

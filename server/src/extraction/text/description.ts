@@ -52,9 +52,9 @@ export function segmentDescription(description: string): Passage[] {
   const passages: Passage[] = [];
   let heading: Passage | null = null;
   for (const line of splitLines(description)) {
-    // A blank line ends a list, unless it only separates the heading from the first item.
+    // A blank line ends a list, unless it follows the heading or comes before a linked item.
     const startsSection: boolean = line.startsParagraph && passages.at(-1) !== heading;
-    if (startsSection) heading = null;
+    if (startsSection && !line.text.includes(OMISSION_MARK)) heading = null;
     for (const { text, timestampSec } of splitChapters(line.text)) {
       const passage = createPassage("description", text, timestampSec);
       if (isHeading(passage, startsSection)) heading = passage;

@@ -1,6 +1,6 @@
-import { LRUCache } from "lru-cache";
 import { foldText } from "../../text.js";
 import spellings from "../data/spellings.json" with { type: "json" };
+import { memoizeByWord } from "./memoize.js";
 
 export interface WordForms {
   /** Lower-case letters and digits only: "L’Oréal" becomes "loreal". */
@@ -25,14 +25,7 @@ function computeWordForms(text: string): WordForms {
   return { folded, word, stem: word.replace(DERIVATIONAL_SUFFIX_PATTERN, "") };
 }
 
-const wordFormsCache = new LRUCache<string, WordForms>({
-  max: 50_000,
-  memoMethod: computeWordForms,
-});
-
-export function getWordForms(text: string): WordForms {
-  return wordFormsCache.memo(text);
-}
+export const getWordForms = memoizeByWord(computeWordForms);
 
 /** Builds a set that is queried with a token's `word`. */
 export function createWordSet(words: string[]): Set<string> {

@@ -1,0 +1,68 @@
+import weights from "../data/score-weights.json" with { type: "json" };
+import { isClauseStart } from "../text/tokens.js";
+import type { Alignment } from "./align-names.js";
+import { isBrandSuffix } from "./find-brands.js";
+import type { NameCoverage } from "./name-coverage.js";
+import { getContentWordsBefore, isContentWord, type NounPhrase } from "./noun-phrase.js";
+import { isTypeWord } from "./product-types.js";
+
+const ATTRIBUTION_WORDS = new Set(["by", "from", "de", "von"]);
+const INDEFINITE_WORDS = new Set(["a", "an", "any", "some", "your", "every"]);
+
+/** Whether a name before the brand belongs elsewhere, as in "Blush: Pomlo Jelly Lip Oil". */
+function isDetachedFromBrand({ anchor, product, end }: Alignment, { gap }: NounPhrase): boolean {
+  if (end > anchor.start || ATTRIBUTION_WORDS.has(gap.at(-1)?.folded ?? "")) return false;
+  if (product.containsBrand && gap.length === 0) return false;
+  const { tokens, source } = anchor.passage;
+  const next = tokens[anchor.end];
+  return (
+    source === "captions" ||
+    (next !== undefined &&
+      !isClauseStart(tokens, anchor.end) &&
+      isContentWord(next) &&
+      !isBrandSuffix(next))
+  );
+}
+
+/** Whether the name has another owner: "Zara Low Tide", "Low Tide by Zara" or "a clay mask". */
+function hasOtherOwner({ anchor, start, end }: Alignment, { trailing }: NounPhrase): boolean {
+  if (anchor.type === "exact" || anchor.type === "misspelt") return false;
+  const { tokens } = anchor.passage;
+  const firstIndex = anchor.type === "commonWord" ? Math.min(anchor.start, start) : start;
+  return (
+    getContentWordsBefore(tokens, firstIndex, 1).length > 0 ||
+    INDEFINITE_WORDS.has(tokens[firstIndex - 1]?.folded ?? "") ||
+    (end > anchor.start && ATTRIBUTION_WORDS.has(tokens[end + trailing.length]?.folded ?? ""))
+  );
+}
+
+function isInOtherSentence({ anchor, start, end }: Alignment): boolean {
+  const separatingTokens = anchor.passage.tokens.slice(
+    Math.min(end, anchor.end),
+    Math.max(start, anchor.start) + 1,
+  );
+  return (
+    anchor.start < anchor.end && separatingTokens.some((token) => token.boundary === "sentence")
+  );
+}
+
+/** After a brand and a product, further words usually name the product's shade. */
+function followsOtherProduct({ anchor, start }: Alignment, { gap, leading }: NounPhrase): boolean {
+  return start > anchor.end && gap.some((token) => isTypeWord(token) && !leading.includes(token));
+}
+
+/** Scores how surely the name belongs to the anchor's brand. A doubtful brand needs a rarer name. */
+export function scoreBrand(
+  alignment: Alignment,
+  phrase: NounPhrase,
+  { evidence }: NameCoverage,
+): number {
+  const { bias, minEvidence } = weights.anchors[alignment.anchor.type];
+  let score = bias + weights.brand.evidenceShortfall * Math.max(minEvidence - evidence, 0);
+  score += weights.brand.gapToken * phrase.gap.length;
+  if (followsOtherProduct(alignment, phrase)) score += weights.brand.afterOtherProduct;
+  if (isInOtherSentence(alignment)) score += weights.brand.otherSentence;
+  if (isDetachedFromBrand(alignment, phrase)) score += weights.brand.detached;
+  if (hasOtherOwner(alignment, phrase)) score += weights.brand.otherOwner;
+  return score;
+}
