@@ -27,7 +27,7 @@ export const DEPARTMENT_TERMS: Record<Category, string> = {
   skincare: `skincare, skin care, suncare, sun care, hautpflege, gesichtspflege, soin visage,
     soins de la peau, cuidado de la piel, cura della pelle`,
   makeup: "makeup, make up, maquillage, maquillaje, trucco",
-  hair: "hair, haircare, haarpflege, cheveux, cabello, capelli",
+  hair: "hair, haircare, scalp, haarpflege, cheveux, cabello, capelli",
   fragrance: "fragrance, perfume, cologne, parfum, duft, dufte, profumi",
 };
 
@@ -37,7 +37,7 @@ export const SPECIFIC_PRODUCT_TERMS: Record<Category, string> = {
     eye cream, night cream, lip balm, sheet mask, cleansing oil, cleansing balm, micellar water`,
   makeup: `lipstick, lip gloss, lip liner, mascara, eyeliner, eyeshadow, eye shadow, concealer,
     bronzer, setting spray, setting powder, liquid foundation, brow pencil`,
-  hair: "shampoo, hairspray, hair spray, hair mask, hair oil, hair serum, scalp serum, hair dye",
+  hair: "shampoo, hairspray, hair spray, hair mask, hair oil, hair dye",
   fragrance: "eau de parfum, eau de toilette, eau de cologne",
 };
 
@@ -46,7 +46,7 @@ export const AMBIGUOUS_PRODUCT_TERMS: Record<Category, string> = {
   skincare: "toner, essence, exfoliator, peel, face mask, eye mask, acne, lotion, self tanner",
   makeup: `foundation, blush, blusher, highlighter, contour, primer, palette, powder, eyebrow, brow,
     lip stain, lip oil, bb cream, cc cream`,
-  hair: "conditioner, scalp",
+  hair: "conditioner",
   fragrance: "rollerball, body mist, aftershave",
 };
 

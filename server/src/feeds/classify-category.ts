@@ -60,10 +60,12 @@ function classifyLabel(label: string): Classification {
   return category ?? (GENERAL_PATTERN.test(words) ? "general" : "unknown");
 }
 
-/** The last product type in a title decides: a "Serum Concealer" is makeup. */
+/** The last product type decides: a "Serum Concealer" is makeup. A "Hair Serum" is hair. */
 function classifyTitle(title: string, patternSets: Record<Category, RegExp>[]): Category | null {
   const words = toWords(title);
-  return EXCLUDED_PATTERN.test(words) ? null : (findCategories(words, patternSets).at(-1) ?? null);
+  const category = findCategories(words, patternSets).at(-1);
+  if (!category || EXCLUDED_PATTERN.test(words)) return null;
+  return DEPARTMENT_PATTERNS.hair.test(words) ? "hair" : category;
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { Context } from "../context.js";
+import { preferIndexScans } from "../products/bulk-rows.js";
 import { lockCatalog } from "../products/catalog-lock.js";
 import { parseFeedSettings, type FeedSettings } from "./feed-settings.js";
 import type { ImportJob } from "./import-job.js";
@@ -52,6 +53,7 @@ export async function importFeed(
     }
 
     await lockCatalog(transaction);
+    await preferIndexScans(transaction);
     onProgress?.(`${job.retailer}: matching products`);
     await matchProducts(job);
     onProgress?.(`${job.retailer}: updating offers`);

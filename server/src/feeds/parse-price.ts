@@ -22,7 +22,10 @@ const PADDING_ZEROS_PATTERN = /(?<=[.,]\d\d)0{2,}(?!\d)/;
 /** An amount whose only separator could mark decimals or thousands, e.g. "1.234". */
 const AMBIGUOUS_AMOUNT_PATTERN = /^\d+[.,]\d{3}$/;
 
-export interface Price {
+/** What may stand beside an amount and its code, e.g. "$" in "$18 USD", but not "." in ".99 USD". */
+const OPTIONAL_SYMBOL_PATTERN = /^(?:[A-Z]{0,2}\p{Sc})?$/u;
+
+interface Price {
   /** An exact decimal with two places. */
   amount: string;
   /** An ISO 4217 code, a symbol such as "$", or "" when the price has neither. */
@@ -45,7 +48,8 @@ const getCurrencyFormat = memoize((currency: string) => {
 /** Reads a price such as "18.00 USD", "$1,106.18" or "18,50 €". `column` names it in errors. */
 export function parsePrice(text: string, column: string): Price {
   const parsed = parseCurrency(text.toUpperCase().replace(PADDING_ZEROS_PATTERN, ""));
-  if (!parsed || parsed.value < 0) {
+  const hasStrayText = parsed?.currency && !OPTIONAL_SYMBOL_PATTERN.test(parsed.symbol.trim());
+  if (!parsed || parsed.value < 0 || hasStrayText) {
     throw new RowError("invalid_price", `${column} must be one amount such as 18.00 USD`, text);
   }
 

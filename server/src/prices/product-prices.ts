@@ -4,7 +4,7 @@ import { v7 as createUuid } from "uuid";
 import type { Queryable } from "../db/client.js";
 import { offers, pricePoints } from "../db/schema/offers.js";
 import { products } from "../db/schema/products.js";
-import { insertRows, isAnyOf, toBatchRelation } from "../products/bulk-rows.js";
+import { insertRows, isAnyOf, preferIndexScans, toBatchRelation } from "../products/bulk-rows.js";
 import { lockCatalog } from "../products/catalog-lock.js";
 import { computePriceDropPercent, getWindowStart, PRICE_DROP_DAY_COUNT } from "./daily-prices.js";
 import { listPricePoints, type PricePoint } from "./history.js";
@@ -136,6 +136,7 @@ export async function refreshProductPrices(db: Queryable, now: Date): Promise<vo
     const productIds = rows.map((row) => row.id);
     await db.transaction(async (transaction) => {
       await lockCatalog(transaction);
+      await preferIndexScans(transaction);
       await saveProductPrices(transaction, await loadProductOffers(transaction, productIds), now);
     });
     lastId = productIds[REFRESH_BATCH_SIZE - 1];
