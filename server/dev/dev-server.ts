@@ -14,6 +14,7 @@ import type { DevConfig } from "./config.js";
 import { createConsoleRouter } from "./console/console-router.js";
 import { getServerUrls, type ServerUrls } from "./network.js";
 import { seedDatabase } from "./seed/seed-database.js";
+import { createSerialQueue } from "./serial-queue.js";
 import { createStandIns, type StandIns } from "./stand-ins/create-stand-ins.js";
 import type { MailboxMessage } from "./stand-ins/mailbox.js";
 import { createStandInRouter } from "./stand-ins/stand-in-router.js";
@@ -49,6 +50,11 @@ async function startListener(
   }
 }
 
+async function assertPortIsFree(context: Context, config: DevConfig, port: number): Promise<void> {
+  const { server } = await startListener(context, config, port);
+  await stopServer(server);
+}
+
 function createDevApp(
   context: Context,
   config: DevConfig,
@@ -79,6 +85,7 @@ export async function startDevServer(
   onMail: (message: MailboxMessage) => void,
 ): Promise<DevServer> {
   const { port } = config.http;
+  await assertPortIsFree(context, config, port);
   const standInListener = await startListener(context, config, port === 0 ? 0 : port + 1);
   const standIns = await createStandIns(context, standInListener.urls, onMail);
   standInListener.router.use(createStandInRouter(standIns));
@@ -90,12 +97,18 @@ export async function startDevServer(
   const app = createDevApp(context, { ...config, http }, standIns, codeHasher);
   apiListener.router.use(cors({ exposedHeaders: "Retry-After", maxAge: 600 }), app);
 
-  standInListener.router.use("/console", createConsoleRouter(context, standIns));
+  // Jobs and console actions take turns, so that an action has delivered its pushes when it replies.
+  const queue = createSerialQueue();
+  const jobs = createJobs(context, standIns).map((job) => ({
+    ...job,
+    run: () => queue.run(job.run),
+  }));
+  standInListener.router.use("/console", createConsoleRouter(context, standIns, queue));
   // The console and the shop pages build on the styles and fonts of the API's pages.
   standInListener.router.get(["/assets/*path", "/fonts/*path"], app);
   standInListener.router.use(express.static(PUBLIC_DIRECTORY));
 
-  const runner = await startJobs(context, createJobs(context, standIns));
+  const runner = await startJobs(context, jobs);
   return {
     apiUrls: apiListener.urls,
     standInUrls: standInListener.urls,

@@ -38,7 +38,7 @@ interface Job {
   name: string;
   /** A cron expression, in UTC. */
   schedule: string;
-  run(): Promise<unknown>;
+  run: () => Promise<unknown>;
 }
 
 /** Applies what changes with time alone: the Trending window, offer ages and alert intervals. */

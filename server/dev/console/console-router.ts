@@ -1,4 +1,3 @@
-import { Mutex } from "es-toolkit";
 import express, { Router, type RequestHandler } from "express";
 import { xFrameOptions } from "helmet";
 import { z } from "zod";
@@ -8,6 +7,7 @@ import { AppError } from "../../src/errors.js";
 import { idSchema } from "../../src/http/schemas.js";
 import { demoLogins } from "../demo-data.js";
 import { compilePage } from "../pages.js";
+import type { SerialQueue } from "../serial-queue.js";
 import type { StandIns } from "../stand-ins/create-stand-ins.js";
 import { listStoredProducts } from "../stored-products.js";
 import { changePrice, expireSubscriptions, publishVideo } from "./actions.js";
@@ -39,10 +39,11 @@ async function loadPageData({ db }: Context, standIns: StandIns): Promise<object
   };
 }
 
-export function createConsoleRouter(context: Context, standIns: StandIns): Router {
-  const mutex = new Mutex();
-
-  /** Actions run one at a time, so that each has delivered its own pushes when it replies. */
+export function createConsoleRouter(
+  context: Context,
+  standIns: StandIns,
+  queue: SerialQueue,
+): Router {
   function handleAction<Body>(
     bodySchema: z.ZodType<Body>,
     action: (body: Body) => Promise<object | void>,
@@ -50,8 +51,7 @@ export function createConsoleRouter(context: Context, standIns: StandIns): Route
     return async (request, response) => {
       const body = bodySchema.safeParse(request.body);
       if (!body.success) throw new AppError("invalid_request", z.prettifyError(body.error));
-      await mutex.acquire();
-      const result = await action(body.data).finally(() => mutex.release());
+      const result = await queue.run(() => action(body.data));
       response.json(result ?? {});
     };
   }

@@ -15,7 +15,10 @@ export function printProgress(line: string): void {
 
 export function printTable(header: string[], rows: string[][]): void {
   const columnWidths = header.map((title, columnIndex) => {
-    return Math.max(title.length, ...rows.map((row) => row[columnIndex]?.length ?? 0));
+    return rows.reduce(
+      (width, row) => Math.max(width, row[columnIndex]?.length ?? 0),
+      title.length,
+    );
   });
   for (const row of [header, ...rows]) {
     const cells = row.map((cell, columnIndex) => cell.padEnd(columnWidths[columnIndex] ?? 0));
