@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { getTableName } from "drizzle-orm";
 import type { Request, RequestHandler } from "express";
+import ipaddr from "ipaddr.js";
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
@@ -34,10 +35,15 @@ async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<
   }
 }
 
-/** The client's address, as resolved through `TRUSTED_PROXY_COUNT` proxies. */
+/**
+ * The client's address, as resolved through `TRUSTED_PROXY_COUNT` proxies. For IPv6 it is the /64
+ * network, because one client can use every address in it.
+ */
 export function getClientAddress(request: Request): string {
   // Express has no address for a socket that is already closed.
-  return request.ip ?? "disconnected";
+  const address = request.ip ?? "disconnected";
+  const isIpv6 = ipaddr.IPv6.isValid(address) && !ipaddr.IPv6.parse(address).isIPv4MappedAddress();
+  return isIpv6 ? ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString() : address;
 }
 
 /** Creates a limiter whose counters are shared by all API processes. */

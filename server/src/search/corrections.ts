@@ -1,23 +1,17 @@
 import { gte, min, sql } from "drizzle-orm";
-import { difference, partition } from "es-toolkit";
+import { difference, intersection, uniqBy } from "es-toolkit";
 import type { Queryable } from "../db/client.js";
 import { searchTerms } from "../db/schema/stats.js";
-import { splitWords, type Alternatives } from "./terms.js";
+import { listQueryWords } from "./terms.js";
+import { buildCorrectionTsquery, type Correction, type MatchType } from "./tsquery.js";
 
 /** With the space, "lipoil" is one edit from "lip oil". */
 const EDIT_CHARACTERS = [..."abcdefghijklmnopqrstuvwxyz "];
 
-/** Nearly every shorter word is one edit from the prefix of some term. */
-const MIN_EDITED_LENGTH = 3;
-const MAX_CORRECTION_COUNT = 50;
-
-interface Correction {
-  words: string[];
-  editedWords: string[];
-}
-
-/** For each word that is a prefix of a search term, whether it is also a whole term. */
-type TermMatches = Map<string, "term" | "prefix">;
+const MIN_EDITED_WORD_LENGTH = 2;
+/** Without a kept word to narrow it, a two-letter correction matches unrelated products. */
+const MIN_UNQUALIFIED_WORD_LENGTH = 3;
+const MAX_CORRECTION_COUNT = 100;
 
 /** Lists the strings that are one deletion, transposition, substitution or insertion from `text`. */
 function listEdits(text: string): string[] {
@@ -35,16 +29,29 @@ function listEdits(text: string): string[] {
   return [...edits];
 }
 
-function listCandidates(text: string): Correction[] {
-  const typedWords = splitWords(text);
-  return listEdits(text)
-    .map(splitWords)
-    .filter((words) => words.length > 0)
-    .map((words) => ({ words, editedWords: difference(words, typedWords) }))
-    .filter(({ editedWords }) => editedWords.every((word) => word.length >= MIN_EDITED_LENGTH));
+function isSpecificCorrection({ keptWords, editedWords }: Correction): boolean {
+  if (keptWords.length + editedWords.length === 0) return false;
+  const minLength = keptWords.length > 0 ? MIN_EDITED_WORD_LENGTH : MIN_UNQUALIFIED_WORD_LENGTH;
+  return editedWords.every((word) => word.length >= minLength);
 }
 
-async function matchTerms(db: Queryable, words: string[]): Promise<TermMatches> {
+function listCandidates(text: string): Correction[] {
+  const typedWords = listQueryWords(text);
+  const wordLists = uniqBy(listEdits(text).map(listQueryWords), (words) => words.join(" "));
+  return wordLists
+    .map((words) => ({
+      keptWords: intersection(words, typedWords),
+      editedWords: difference(words, typedWords),
+    }))
+    .filter(isSpecificCorrection);
+}
+
+function listWords({ keptWords, editedWords }: Correction): string[] {
+  return [...keptWords, ...editedWords];
+}
+
+/** Returns how each of `words` matches the search terms. A word that starts no term is absent. */
+async function matchTerms(db: Queryable, words: string[]): Promise<Map<string, MatchType>> {
   const word = sql<string>`word`;
   // In bytewise order, the first term at or after a word starts with it if any term does.
   const nextTerm = db
@@ -60,18 +67,22 @@ async function matchTerms(db: Queryable, words: string[]): Promise<TermMatches> 
 }
 
 /**
- * Lists the word lists that are one typo from the normalized `text` and hold only known words, in
- * groups to try in order: corrections to a whole term ("nras" to "nars"), then to a prefix ("eras").
+ * Lists the tsqueries that correct one typo in the normalized `text`, in the order to try them:
+ * corrections to a whole term ("nras" to "nars"), then also to a prefix ("eras" of "eraser").
  */
-export async function listCorrectionGroups(db: Queryable, text: string): Promise<Alternatives[]> {
+export async function listCorrectedTsqueries(db: Queryable, text: string): Promise<string[]> {
   const candidates = listCandidates(text);
-  const candidateWords = candidates.flatMap(({ words }) => words);
-  const matches = await matchTerms(db, candidateWords);
-  const corrections = candidates.filter(({ words }) => words.every((word) => matches.has(word)));
-  const groups = partition(corrections, ({ editedWords }) => {
+  const matches = await matchTerms(db, candidates.flatMap(listWords));
+  const corrections = candidates.filter((candidate) => {
+    return listWords(candidate).every((word) => matches.has(word));
+  });
+  const termCorrections = corrections.filter(({ editedWords }) => {
     return editedWords.every((word) => matches.get(word) === "term");
   });
-  return groups
-    .filter((group) => group.length > 0)
-    .map((group) => group.slice(0, MAX_CORRECTION_COUNT).map(({ words }) => words));
+
+  const tsqueries = [
+    buildCorrectionTsquery(termCorrections.slice(0, MAX_CORRECTION_COUNT), "term"),
+    buildCorrectionTsquery(corrections.slice(0, MAX_CORRECTION_COUNT), "prefix"),
+  ];
+  return tsqueries.filter((tsquery) => tsquery !== "");
 }

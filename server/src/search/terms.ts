@@ -1,5 +1,8 @@
 import { foldText } from "../text.js";
 
+/** Bounds the cost of a search. Further words would rarely narrow its result. */
+const MAX_QUERY_WORD_COUNT = 8;
+
 /** A run of up to 40 letters or digits, e.g. "spf" and "50" in "spf50+". */
 const WORD_PATTERN = /[a-z]{1,40}|\d{1,40}/g;
 
@@ -15,9 +18,6 @@ const SEPARATOR_PATTERN = /[^a-z\d]+/;
 /** A symbol that is read as "and", e.g. in "fenn & tarrow" and "lip + cheek". */
 const CONJUNCTION_PATTERN = /&| \+ /g;
 
-/** Word lists of which a search result matches at least one, e.g. [["lip", "oil"], ["lipid"]]. */
-export type Alternatives = string[][];
-
 /** Folds `text` to letters, digits and single spaces: "L’Oréal SPF50+" gives "loreal spf50". */
 export function normalizeText(text: string): string {
   const chunks = foldText(text).replace(INNER_PUNCTUATION_PATTERN, "").split(SEPARATOR_PATTERN);
@@ -25,8 +25,12 @@ export function normalizeText(text: string): string {
 }
 
 /** Splits `foldedText` into words of ASCII letters or digits, which are safe inside a tsquery. */
-export function splitWords(foldedText: string): string[] {
+function splitWords(foldedText: string): string[] {
   return foldedText.match(WORD_PATTERN) ?? [];
+}
+
+export function listQueryWords(normalizedText: string): string[] {
+  return [...new Set(splitWords(normalizedText))].slice(0, MAX_QUERY_WORD_COUNT);
 }
 
 /**

@@ -111,6 +111,19 @@ describe("rate limit", () => {
     expect(response.status).toBe(200);
   });
 
+  it.each([
+    ["2001:db8:0:1::1", "2001:db8:0:1::2", 429],
+    ["2001:db8:0:1::1", "2001:db8:0:2::1", 200],
+    ["::ffff:192.0.2.1", "::ffff:192.0.2.2", 200],
+  ])(
+    "counts IPv6 clients by network: %s, then %s, gets %i",
+    async (first, second, expectedStatus) => {
+      const response = await getSecondResponse(1, first, second);
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
   it("ignores X-Forwarded-For without a trusted proxy", async () => {
     const response = await getSecondResponse(0, "192.0.2.1", "192.0.2.2");
 

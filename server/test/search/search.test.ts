@@ -43,9 +43,9 @@ describe("matching", () => {
     ["Rosehip Face Oil", ["fenn and tarrow", "fenn & tarrow", "fenn&tarrow", "faceoil"]],
     ["Curl Custard", ["wrennas", "wrenna's", "wrenna", "wrenas"]],
     ["Daily Veil SPF 50", ["spf50", "spf 50", "sfp 50"]],
-    ["Sun Fluid SPF30+", ["spf30", "spf 30", "la roche posay", "larocheposay"]],
+    ["Sun Fluid SPF30+", ["spf30", "spf 30", "la roche posay", "larocheposay", "le roche"]],
     ["Cœur Niacinamide Eraser", ["dr jart", "dr. jart", "drjart", "coeur", "naicin"]],
-    ["The Lipstick", ["the", "lip stick", "nras"]],
+    ["The Lipstick", ["the", "lip stick", "lipstik"]],
   ])("%s", (name, queries) => {
     it.each(queries)("is the only result of %j", async (query) => {
       const { products } = await getResults(query);
@@ -148,6 +148,15 @@ describe("products", () => {
     const { products } = await getRefreshedResults("musk");
 
     expect(getNames(products)).toEqual(["Paper Musk"]);
+  });
+
+  it("prefers a correction to a whole word over one to a prefix", async () => {
+    await createMentionedProduct({ brand: "NARS", name: "Blush" });
+    await createMentionedProduct({ name: "Pore Eraser" }, [{}, {}]);
+
+    const { products } = await getRefreshedResults("nras");
+
+    expect(getNames(products)).toEqual(["Blush"]);
   });
 
   it("corrects a typo that is a word of another product", async () => {
