@@ -20,8 +20,9 @@ async function decodeSubscription(
   }
 
   const purchase = { purchaseId: originalTransactionId, purchaserId: appAccountToken };
-  if (status === Status.ACTIVE)
+  if (status === Status.ACTIVE) {
     return { ...purchase, expiresAt: timestampSchema.parse(expiresDate) };
+  }
   if (status !== Status.BILLING_GRACE_PERIOD) return { ...purchase, expiresAt: null };
 
   const renewal = await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
@@ -49,8 +50,9 @@ export function createAppStoreVerifier(
       const transaction = await verifySignature("receipt_invalid", (verifier) => {
         return verifier.verifyAndDecodeTransaction(receipt);
       });
-      if (!transaction.originalTransactionId)
+      if (!transaction.originalTransactionId) {
         throw new AppError("receipt_invalid", "receipt is not a transaction");
+      }
       return getSubscription(transaction.originalTransactionId);
     },
   };

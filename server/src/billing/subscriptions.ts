@@ -15,7 +15,7 @@ export interface SubscriptionState extends StoreSubscription {
   checkedAt: Date;
 }
 
-export function isActive({ expiresAt, checkedAt }: SubscriptionState): boolean {
+function isActive({ expiresAt, checkedAt }: SubscriptionState): boolean {
   return expiresAt !== null && expiresAt > checkedAt;
 }
 

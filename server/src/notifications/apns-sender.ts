@@ -32,14 +32,16 @@ function parseError({ status, body }: Http2Response): ApnsError {
   return { status, ...errorBodySchema.parse(json) };
 }
 
-function toFailure({ status, reason: apnsReason, timestamp }: ApnsError): PushResult {
-  const reason = `APNs replied ${status} (${apnsReason})`;
-  if (status === 410 && timestamp) return { status: "unregistered", unregisteredAt: timestamp };
-  if (status === 429 || apnsReason === EXPIRED_TOKEN_REASON)
-    return { status: "unavailable", reason };
-  if (status >= 500)
+function toFailure(error: ApnsError, requestedAt: Date): PushResult {
+  const { status, timestamp = requestedAt } = error;
+  if (status === 410) return { status: "unregistered", unregisteredAt: timestamp };
+
+  const reason = `APNs replied ${status} (${error.reason})`;
+  if (status >= 500) {
     return { status: "unavailable", reason, retryAfterMs: SERVER_ERROR_RETRY_DELAY_MS };
-  return { status: "rejected", reason };
+  }
+  const isRetryable = status === 429 || error.reason === EXPIRED_TOKEN_REASON;
+  return { status: isRetryable ? "unavailable" : "rejected", reason };
 }
 
 export function createApnsSender(
@@ -56,7 +58,8 @@ export function createApnsSender(
   return {
     async send(device, message) {
       const providerToken = await providerTokens.getToken();
-      const expiresAt = addMilliseconds(context.clock.now(), PUSH_TTL_MS);
+      const requestedAt = context.clock.now();
+      const expiresAt = addMilliseconds(requestedAt, PUSH_TTL_MS);
       const response = await clients[device.apnsEnvironment].post({
         path: `/3/device/${device.token}`,
         headers: {
@@ -72,7 +75,7 @@ export function createApnsSender(
 
       const error = parseError(response);
       if (error.reason === EXPIRED_TOKEN_REASON) await providerTokens.discardToken(providerToken);
-      return toFailure(error);
+      return toFailure(error, requestedAt);
     },
     close() {
       for (const client of Object.values(clients)) client.close();

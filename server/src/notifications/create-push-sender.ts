@@ -12,8 +12,9 @@ export function createPushSender(context: Context, config: PushConfig): Closable
   };
   const { logger } = context;
   if (!senders.ios) logger.warn("APNS_KEY_FILE is not set: pushes to iOS will fail");
-  if (!senders.android)
+  if (!senders.android) {
     logger.warn("FCM_SERVICE_ACCOUNT_FILE is not set: pushes to Android will fail");
+  }
 
   return {
     async send(device, message) {

@@ -51,8 +51,9 @@ export async function startAppStoreStandIn(environment = "Production") {
   async function createNotification(notificationType) {
     const data = { environment, bundleId: BUNDLE_ID };
     if (environment === "Production") data.appAppleId = APPLE_ID;
-    if (notificationType !== "TEST")
+    if (notificationType !== "TEST") {
       data.signedTransactionInfo = await signPayload(subscription.transaction);
+    }
     return { signedPayload: await signPayload({ notificationType, data }) };
   }
 
