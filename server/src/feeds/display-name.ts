@@ -9,8 +9,8 @@ const OUTER_SEPARATORS_PATTERN = /^[\s,:;/|–—-]+|[\s,:;/|–—-]+$/g;
 /** A separator that another one follows, e.g. the first dash in "Serum - - Rose". */
 const REPEATED_SEPARATOR_PATTERN = /(?: [/|–—-]|,)(?= [,/|–—-])/g;
 
-/** The last separator and the text after it, e.g. " - Ruby", ", Ruby" or " (Ruby)". */
-const LAST_SEGMENT_PATTERN = /(?<=.)(?: [/|–—-] |, | \()(?!.*(?: [/|–—-] |, | \()).*$/;
+/** A word that introduced a removed shade, e.g. " in" of "Lip Tint in" or " (Shade". */
+const SHADE_INTRODUCTION_PATTERN = / \(?(?:in|shade|colou?r|no\.?):?$/i;
 
 /** The rest of a name that needs its brand, e.g. "x Jo Palette" or "for Men Face Wash". */
 const DEPENDENT_NAME_PATTERN = /^(?:x|for|by|pour|and|&|\+) |^eau de \w+$/i;
@@ -70,14 +70,11 @@ export function findCommonName(variantNames: string[]): string {
   if (new Set(names.map(normalizeName)).size === 1) return firstName;
 
   const wordSets = names.map((name) => new Set(name.split(" ").map(normalizeName)));
-  const isCommon = (word: string): boolean =>
-    wordSets.every((words) => words.has(normalizeName(word)));
-  const lastSegment = LAST_SEGMENT_PATTERN.exec(firstName)?.[0] ?? "";
-  const stem = lastSegment.split(" ").filter(normalizeName).every(isCommon)
-    ? firstName
-    : firstName.slice(0, -lastSegment.length);
-  const commonName = removeStraySeparators(stem.split(" ").filter(isCommon).join(" "));
-  return normalizeName(commonName) === "" ? firstName : commonName.replace(/ in$/, "");
+  const commonWords = firstName
+    .split(" ")
+    .filter((word) => wordSets.every((words) => words.has(normalizeName(word))));
+  const commonName = commonWords.join(" ").replace(SHADE_INTRODUCTION_PATTERN, "");
+  return normalizeName(commonName) === "" ? firstName : removeStraySeparators(commonName);
 }
 
 /** Returns what `variantName` adds to `commonName`, e.g. "Ruby" for "Velvet Lipstick - Ruby". */

@@ -3,7 +3,7 @@ import type { RowError, SkipReason } from "./feed-row.js";
 
 const MAX_EXAMPLE_COUNT = 10;
 
-export interface SkippedRows {
+interface SkippedRows {
   reason: SkipReason;
   rowCount: number;
   /** The first rows that were skipped for `reason`. */

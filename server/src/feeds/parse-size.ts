@@ -15,7 +15,10 @@ const ASSORTMENT_PATTERN = /\b(?:palette|set|kit|duo|trio|quad|collection)s?\b/i
 
 /** Values of a size column that state no size, e.g. "One Size" or "n/a". */
 const UNSTATED_SIZE_PATTERN =
-  /^(?:(?:one|no|full|standard|regular)[ -]?(?:size)?|os|n\/?a|none|default(?: title)?|-|)$/i;
+  /^(?:(?:one|no|full|standard|regular)[ -]?(?:size)?|os|1 ?(?:ct|pc|item)|n\/?a|none|default(?: title)?|-|)$/i;
+
+/** A size that is not comparable with the bottle of the same measurement, e.g. "50 ml refill". */
+const SPECIAL_PACKAGING_PATTERN = /refill|pack|[x×] ?\d/i;
 
 const NAMED_SIZES = [
   { label: "Mini", pattern: /\bmini(?:[ -]size)?\b/i },
@@ -55,8 +58,7 @@ function findMeasurement(text: string): string | undefined {
 
 function parseSizeColumn(text: string): string | undefined {
   if (UNSTATED_SIZE_PATTERN.test(text)) return undefined;
-  // A refill or a multipack is not comparable with the bottle of the same measurement.
-  return /refill|pack|\d ?[x×]/i.test(text) ? text : (findMeasurement(text) ?? text);
+  return SPECIAL_PACKAGING_PATTERN.test(text) ? text : (findMeasurement(text) ?? text);
 }
 
 /** Separates the size from a product's `name`. The feed's size column takes precedence. */

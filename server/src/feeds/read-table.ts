@@ -14,6 +14,11 @@ const DELIMITERS = [",", "\t", ";", "|"];
 const LINE_ENDINGS = ["\r\n", "\n", "\r"];
 const LINE_ENDING_PATTERN = /\r\n|\n|\r/;
 
+interface Table {
+  delimiter: string;
+  columnNames: string[];
+}
+
 function isHeader(cells: string[]): boolean {
   const names = cells.map(normalizeColumnName);
   return hasField(names, "name") && (hasField(names, "brand") || hasField(names, "price"));
@@ -30,20 +35,29 @@ function findDelimiter(preview: string): string {
   );
 }
 
-/** Whether a cell contains whole rows, which happens between two unbalanced quotes. */
-function hasEmbeddedRows(cells: string[], delimiter: string, columnCount: number): boolean {
-  return cells.some(
-    (cell) => LINE_ENDING_PATTERN.test(cell) && cell.split(delimiter).length >= columnCount,
-  );
+/** Returns the error that skips a row. Throws when the row has absorbed an unknown part of the feed. */
+function checkCells(table: Table, cells: string[], rowNumber: number): RowError | undefined {
+  const columnCount = table.columnNames.length;
+  // An unclosed quote makes one cell of everything up to the next quote, in a later row.
+  const cellsWithRows = cells.filter((cell) => {
+    return LINE_ENDING_PATTERN.test(cell) && cell.split(table.delimiter).length >= columnCount;
+  });
+  if (cellsWithRows.length > 0 && cells.length !== columnCount) {
+    throw new Error(`row ${rowNumber} opens a quote that it does not close`);
+  }
+  if (cellsWithRows.some((cell) => cell.startsWith('"'))) {
+    return new RowError("malformed_row", "an unclosed quote joins it with the following rows");
+  }
+  if (cells.length > columnCount) {
+    const counts = `${cells.length} cells for ${columnCount} columns`;
+    return new RowError("malformed_row", `${counts}; quote values that contain the delimiter`);
+  }
+  return undefined;
 }
 
-function toFeedRow(rowNumber: number, columnNames: string[], cells: string[]): FeedRow {
-  const row: FeedRow = { rowNumber, values: new Map() };
-  columnNames.forEach((name, index) => addValue(row, name, cells[index] ?? ""));
-  if (cells.length > columnNames.length) {
-    const counts = `${cells.length} cells for ${columnNames.length} columns`;
-    row.error = new RowError("malformed_row", `${counts}; quote values that contain the delimiter`);
-  }
+function toFeedRow(table: Table, cells: string[], rowNumber: number): FeedRow {
+  const row: FeedRow = { rowNumber, values: new Map(), error: checkCells(table, cells, rowNumber) };
+  table.columnNames.forEach((name, index) => addValue(row, name, cells[index] ?? ""));
   return row;
 }
 
@@ -81,14 +95,8 @@ export async function* readTableRows(
       if (isHeader(cells)) columnNames = cells.map(normalizeColumnName);
       continue;
     }
-    if (
-      cells.length !== columnNames.length &&
-      hasEmbeddedRows(cells, delimiter, columnNames.length)
-    ) {
-      throw new Error(`row ${rowNumber} opens a quote that it does not close`);
-    }
     isLastRowShort = cells.length < columnNames.length;
-    yield toFeedRow(rowNumber, columnNames, cells);
+    yield toFeedRow({ delimiter, columnNames }, cells, rowNumber);
   }
   if (isLastRowShort && !endsWithLineBreak) {
     throw new Error(`the feed is truncated: it ends in the middle of row ${rowNumber}`);

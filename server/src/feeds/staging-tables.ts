@@ -1,5 +1,5 @@
 import { getTableColumns, sql, type SQLWrapper } from "drizzle-orm";
-import { boolean, integer, json, pgTable, text, uuid, type PgTable } from "drizzle-orm/pg-core";
+import { integer, json, pgTable, text, uuid, type PgTable } from "drizzle-orm/pg-core";
 import type { Queryable } from "../db/client.js";
 import type { FeedItem } from "./parse-item.js";
 

@@ -10,7 +10,7 @@ import type { PricedProduct } from "./product-prices.js";
 const MIN_PLAUSIBLE_PRICE_RATIO = "0.3";
 const HOLD_DURATION_MS = MS_PER_DAY;
 
-export type PriceHold = typeof priceHolds.$inferSelect;
+type PriceHold = typeof priceHolds.$inferSelect;
 
 /** One shade and size of a product, as a feed offers it. */
 export interface Variant extends Pick<
@@ -31,7 +31,7 @@ interface PriceCheck {
   now: Date;
 }
 
-export interface OfferPlan {
+interface OfferPlan {
   checkedOffers: OfferRow[];
   /** Previous offers whose size the feed no longer lists. */
   missingOffers: OfferRow[];

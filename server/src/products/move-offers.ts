@@ -3,9 +3,16 @@ import { uniqBy } from "es-toolkit";
 import type { Queryable } from "../db/client.js";
 import { offers, pricePoints } from "../db/schema/offers.js";
 import { compareByStockAndPrice } from "../prices/lowest-price.js";
-import { getOfferKey, hasSameBasis } from "../prices/price-basis.js";
+import { getOfferKey, hasSameBasis, type PriceBasis } from "../prices/price-basis.js";
 import { saveProductPrices, type PricedProduct } from "../prices/product-prices.js";
 import { insertRows } from "./bulk-rows.js";
+
+/** The source supplies the currency and the reference size that the target lacks. */
+function mergePriceBases(source: PriceBasis, target: PriceBasis): PriceBasis {
+  const currency = target.currency ?? source.currency;
+  const sourceSize = source.currency === currency ? source.referenceSize : null;
+  return { currency, referenceSize: target.referenceSize ?? sourceSize };
+}
 
 async function movePricePoints(
   transaction: Queryable,
@@ -31,8 +38,7 @@ export async function moveOffers(
   target: PricedProduct,
   now: Date,
 ): Promise<void> {
-  const { currency, referenceSize } = target.currency === null ? source : target;
-  const basis = { currency, referenceSize };
+  const basis = mergePriceBases(source, target);
   if (hasSameBasis(basis, source)) await movePricePoints(transaction, source.id, target.id, now);
 
   const allOffers = await transaction

@@ -69,7 +69,8 @@ describe("matching", () => {
   });
 
   it.each([
-    ["Lip Tint - Red Rose", "Lip Tint - Red Plum"],
+    ["Lip Tint - Wild Rose", "Lip Tint - Plum"],
+    ["Lip Tint (Shade 1)", "Lip Tint (Shade 2)"],
     ["Lip Tint 120 Ivory", "Lip Tint 340 Sand"],
     ["Lip Tint in Rose", "Lip Tint in Plum"],
   ])("names the item group of %j and %j without the shades", async (...titles) => {

@@ -55,6 +55,21 @@ describe("tables", () => {
     );
   });
 
+  it("does not give a row with an unclosed quote the next row's price", async () => {
+    const [row] = await readRows('name,notes,price\nBalm,"soft,20\nMist,"fine",5\n');
+
+    expect(row.error.reason).toBe("malformed_row");
+  });
+
+  it.each(["\t", ","])("keeps quotes inside a value delimited by %j", async (delimiter) => {
+    const content = 'name\tbrand\n"Dew" Serum\tAcme\n1" Curl Wand\tAcme\n';
+
+    expect(await readField(content.replaceAll("\t", delimiter), "name")).toEqual([
+      '"Dew" Serum',
+      '1" Curl Wand',
+    ]);
+  });
+
   it.each([
     ["no header", "Dew Serum,Acme\n", "header has title"],
     ["no content", "", "header has title"],
