@@ -1,20 +1,15 @@
 // The package's own declarations use extensionless imports, which NodeNext cannot resolve.
 declare module "media-captions" {
-  export interface VTTCue {
+  interface VTTCue {
     startTime: number;
     text: string;
   }
 
-  export type VTTNode =
-    | { type: "text"; data: string }
-    | {
-        type: "b" | "c" | "i" | "lang" | "rt" | "ruby" | "timestamp" | "u" | "v";
-        children: VTTNode[];
-      };
-
-  export function parseText(
-    text: string,
+  export function parseTextStream(
+    lines: import("node:stream/web").ReadableStream<string>,
     options: { type: "vtt" | "srt" },
   ): Promise<{ cues: VTTCue[] }>;
-  export function tokenizeVTTCue(cue: VTTCue): VTTNode[];
+
+  /** Only text nodes have `data`. */
+  export function tokenizeVTTCue(cue: Pick<VTTCue, "text">): { data?: string }[];
 }

@@ -1,9 +1,10 @@
 import clauseOpeners from "./data/clause-openers.json" with { type: "json" };
+import words from "./data/words.json" with { type: "json" };
 import type { Remark } from "./remarks.js";
 import { ELLIPSIS, formatExcerpt } from "./text/excerpts.js";
 import { getSeparator, getSpanText, getSpanTokens, type Passage } from "./text/passages.js";
 import { buildPhraseList, findPhrases } from "./text/phrases.js";
-import { expandToSentence, isConnector, isSentenceStart, type Span } from "./text/tokens.js";
+import { expandToSentence, isSentenceStart, type Span } from "./text/tokens.js";
 import { MAX_QUOTE_LENGTH } from "./types.js";
 
 const PREFERRED_QUOTE_LENGTH = 160;
@@ -13,8 +14,13 @@ const MAX_INTRODUCTION_LENGTH = 120;
 const MAX_CLAUSE_INTRODUCTION_TOKEN_COUNT = 12;
 /** Words that start a clause in speech. They stand in for punctuation in automatic captions. */
 const CLAUSE_OPENERS = buildPhraseList(clauseOpeners);
+const DANGLING_WORDS = new Set([...words.connectors, ...words.danglingWords]);
 /** The punctuation that closes a sentence, e.g. "!", ".”" or "%)". */
 const CLOSING_PUNCTUATION_PATTERN = /^[.!?…%+)"”’]{0,4}/;
+
+function getClosingPunctuation(passage: Passage, end: number): string {
+  return CLOSING_PUNCTUATION_PATTERN.exec(getSeparator(passage, end))?.[0] ?? "";
+}
 
 function listClauseStarts(passage: Passage, span: Span): number[] {
   return findPhrases(getSpanTokens(passage, span), CLAUSE_OPENERS).map(
@@ -56,7 +62,9 @@ function findClauseEnd({ passage, context, end: productEnd }: Remark, start: num
   const isOnlyClause = lastClauseStart === productEnd && end < context.end;
   if (lastClauseStart !== undefined && !isOnlyClause) return lastClauseStart;
   return (
-    productEnd + getSpanTokens(passage, opinion).findLastIndex((token) => !isConnector(token)) + 1
+    productEnd +
+    getSpanTokens(passage, opinion).findLastIndex((token) => !DANGLING_WORDS.has(token.folded)) +
+    1
   );
 }
 
@@ -66,12 +74,14 @@ export function buildQuote(remark: Remark): string {
   const sentence = expandToSentence(passage.tokens, remark, MAX_SENTENCE_TOKEN_COUNT);
   const start = findQuoteStart(remark, sentence);
   const firstSentence = { start, end: sentence.end };
-  const isPunctuated =
+  const isRunOnSpeech =
+    passage.source === "captions" && getClosingPunctuation(passage, sentence.end) === "";
+  const maxLength = isRunOnSpeech ? PREFERRED_QUOTE_LENGTH : MAX_QUOTE_LENGTH;
+  const fitsQuote =
     isSentenceStart(passage.tokens, sentence.end) &&
-    getSpanText(passage, firstSentence).length < MAX_QUOTE_LENGTH;
-  const end = isPunctuated ? appendSentences(remark, firstSentence) : findClauseEnd(remark, start);
-  const ending = isPunctuated
-    ? CLOSING_PUNCTUATION_PATTERN.exec(getSeparator(passage, end))?.[0]
-    : ELLIPSIS;
-  return formatExcerpt(`${getSpanText(passage, { start, end })}${ending}`, MAX_QUOTE_LENGTH);
+    getSpanText(passage, firstSentence).length < maxLength;
+
+  const end = fitsQuote ? appendSentences(remark, firstSentence) : findClauseEnd(remark, start);
+  const ending = fitsQuote ? getClosingPunctuation(passage, end) : ELLIPSIS;
+  return formatExcerpt(getSpanText(passage, { start, end }) + ending, MAX_QUOTE_LENGTH);
 }

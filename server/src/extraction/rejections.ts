@@ -15,6 +15,7 @@ const INTRODUCTIONS = buildPhraseList(rejections.introductions);
 const HEADINGS = buildPhraseList(rejections.headings);
 const APPROVALS = buildPhraseList(rejections.approvals);
 const SUBJECT_CHANGES = buildPhraseList(rejections.subjectChanges);
+const LABELS = createWordSet(rejections.labels);
 const NEGATIONS = createWordSet(rejections.negations);
 
 /** Finds `phrases`, except where they are negated: "it never broke me out". */
@@ -45,41 +46,43 @@ function hasRejectingVerdict({ passage, context, end }: Remark): boolean {
 /** Classifies a title, heading or chapter. "Best and worst" and "Worst mascara?" reject nothing. */
 function classifyHeading({ text, tokens }: Passage): "rejecting" | "approving" | "neutral" {
   if (hasPhrase(tokens, APPROVALS)) return "approving";
-  return findAffirmedPhrases(tokens, HEADINGS).length > 0 && !text.includes("?")
-    ? "rejecting"
-    : "neutral";
+  const contentTokens = tokens.filter((token) => !isFunctionWord(token));
+  const isLabel = contentTokens.length === 1 && hasWord(contentTokens, LABELS);
+  const isRejecting = isLabel || findAffirmedPhrases(tokens, HEADINGS).length > 0;
+  return isRejecting && !text.includes("?") ? "rejecting" : "neutral";
 }
 
-/** Lowers the confidence of every remark on a product that the creator plainly rejects anywhere. */
-export function applyRejections(remarks: Remark[], passages: Passage[]): Remark[] {
-  const writtenPassages = passages.filter(({ source }) => source !== "captions");
-  const headingTypes = new Map(
-    writtenPassages.map((passage) => [passage, classifyHeading(passage)]),
-  );
-  const title = writtenPassages.find(({ source }) => source === "title");
+/** Returns a test of whether the nearest heading, chapter or title that gives a verdict rejects. */
+function createHeadingTest(remarks: Remark[], passages: Passage[]): (remark: Remark) => boolean {
   const productLines = new Set(remarks.map((remark) => remark.passage));
-  const chapters = writtenPassages.filter(({ timestampsSec }) => timestampsSec.length > 0);
+  const title = passages.find(({ source }) => source === "title");
+  const lines = passages.filter(({ source }) => source === "description");
+  const chapters = lines.filter(({ timestampsSec }) => timestampsSec.length > 0);
+  const titleType = title ? classifyHeading(title) : "neutral";
 
-  function isUnderRejectingHeading({ passage, start }: Remark): boolean {
+  return ({ passage, start }) => {
     const timestampSec = passage.timestampsSec[start] ?? -1;
     const chapter = chapters.findLast(
       ({ timestampsSec }) => (timestampsSec[0] ?? 0) <= timestampSec,
     );
-    const sections = [passage.heading, chapter].filter(
-      (section) => section && !productLines.has(section),
-    );
-    const types = [...sections, title].map((heading) => heading && headingTypes.get(heading));
-    return types.find((type) => type !== "neutral") === "rejecting";
-  }
+    const sectionTypes = [passage.heading, chapter].map((heading) => {
+      return heading && !productLines.has(heading) ? classifyHeading(heading) : "neutral";
+    });
+    return [...sectionTypes, titleType].find((type) => type !== "neutral") === "rejecting";
+  };
+}
 
+/** Lowers the confidence of every remark on a product that the creator plainly rejects anywhere. */
+export function applyRejections(remarks: Remark[], passages: Passage[]): Remark[] {
+  const rejectionTests = [
+    hasRejectingIntroduction,
+    hasRejectingVerdict,
+    createHeadingTest(remarks, passages),
+  ];
   const rejectedProducts = new Set(
     remarks
-      .filter(isVisible)
       .filter(
-        (remark) =>
-          hasRejectingIntroduction(remark) ||
-          hasRejectingVerdict(remark) ||
-          isUnderRejectingHeading(remark),
+        (remark) => isVisible(remark) && rejectionTests.some((isRejected) => isRejected(remark)),
       )
       .map((remark) => remark.product),
   );

@@ -1,9 +1,8 @@
-import { doubleMetaphone } from "double-metaphone";
 import { appendToGroup } from "../collections.js";
 import builtInAliases from "../data/brand-aliases.json" with { type: "json" };
 import brandWords from "../data/brand-words.json" with { type: "json" };
-import { memoizeByWord } from "../text/memoize.js";
 import { tokenizeText, type Token } from "../text/tokens.js";
+import { getPhoneticCode } from "../text/word-forms.js";
 import type { BrandAlias } from "../types.js";
 
 /** One way to write a brand, without spaces: "urbandecay" or "ud". */
@@ -30,9 +29,6 @@ const COMMON_WORDS = new Set(brandWords.commonWords);
 const CONJUNCTIONS = new Set(["and", "n"]);
 const MAX_INITIALS_LENGTH = 2;
 
-// "A" encodes a leading vowel, which would make the code depend on where words are split.
-const encodeWord = memoizeByWord((word) => doubleMetaphone(word)[0].replace("A", ""));
-
 /** Returns what a token adds to a key. "&", "and" and "n" are interchangeable, so they add nothing. */
 export function getKeyPart({ folded }: Token): string {
   return CONJUNCTIONS.has(folded) ? "" : folded;
@@ -42,8 +38,8 @@ export function getKeyText(tokens: Token[]): string {
   return tokens.reduce((text, token) => text + getKeyPart(token), "");
 }
 
-export function getPhoneticCode(tokens: Token[]): string {
-  return tokens.reduce((code, token) => code + encodeWord(getKeyPart(token)), "");
+export function getKeyPhoneticCode(tokens: Token[]): string {
+  return tokens.reduce((code, token) => code + getPhoneticCode(getKeyPart(token)), "");
 }
 
 /** Lists a name and its short forms: "Rare Beauty by Selena Gomez", "Rare Beauty" and "Rare". */
@@ -73,7 +69,7 @@ function addKey(index: BrandIndex, text: string, form: Token[], brands: string[]
   for (let length = 1; length <= text.length; length += 1)
     index.keyPrefixes.add(text.slice(0, length));
   appendToGroup(index.keysByFirstLetters, getFirstLetters(text), key);
-  appendToGroup(index.keysByPhoneticCode, getPhoneticCode(form), key);
+  appendToGroup(index.keysByPhoneticCode, getKeyPhoneticCode(form), key);
 }
 
 export function getFirstLetters(keyText: string): string {

@@ -2,7 +2,7 @@ import { distance } from "fastest-levenshtein";
 import { appendToGroup } from "../collections.js";
 import synonyms from "../data/synonyms.json" with { type: "json" };
 import { isFunctionWord, type Token } from "../text/tokens.js";
-import { getWordForms } from "../text/word-forms.js";
+import { getPhoneticCode, getWordForms } from "../text/word-forms.js";
 import type { IndexedProduct } from "./product-names.js";
 import type { WordStatistics } from "./word-weights.js";
 
@@ -16,6 +16,9 @@ export interface BrandVocabulary {
   spellingsByInitial: Map<string, string[]>;
 }
 
+const DIGIT_PATTERN = /\d/;
+const MAX_EDIT_COUNT = 2;
+const MIN_CORRECTED_LENGTH = 4;
 const MIN_TYPO_LENGTH = 5;
 const MIN_DOUBLE_TYPO_LENGTH = 9;
 /** A word that this many brands use is spelt correctly, whatever it resembles. */
@@ -62,27 +65,34 @@ function sortLetters(word: string): string {
 }
 
 function isTypo(word: string, spelling: string): boolean {
-  if (spelling.length < MIN_TYPO_LENGTH || Math.abs(word.length - spelling.length) > 2)
-    return false;
-  const editCount = distance(word, spelling);
-  if (editCount !== 2) return editCount < 2;
+  if (Math.min(word.length, spelling.length) < MIN_TYPO_LENGTH) return false;
+  if (distance(word, spelling) === 1 || word.length >= MIN_DOUBLE_TYPO_LENGTH) return true;
   // Two swapped letters ("rogue" for "rouge") count as two edits.
-  return word.length >= MIN_DOUBLE_TYPO_LENGTH || sortLetters(word) === sortLetters(spelling);
+  return sortLetters(word) === sortLetters(spelling);
 }
 
-function correctTypo(
+/** Returns the stems of the brand's words that `token` misspells, or sounds like. */
+function correctSpelling(
   vocabulary: BrandVocabulary,
   statistics: WordStatistics,
   token: Token,
 ): string[] {
+  const { word, stem } = token;
+  const brandCount = statistics.brandCountsByStem.get(stem) ?? 0;
   const isKnownWord =
     isFunctionWord(token) ||
-    vocabulary.productsByStem.has(token.stem) ||
-    (statistics.brandCountsByStem.get(token.stem) ?? 0) >= MIN_KNOWN_WORD_BRAND_COUNT;
-  if (isKnownWord || token.word.length < MIN_TYPO_LENGTH) return [];
-  const spellings = vocabulary.spellingsByInitial.get(token.word.charAt(0)) ?? [];
-  return spellings
-    .filter((spelling) => isTypo(token.word, spelling))
+    vocabulary.productsByStem.has(stem) ||
+    brandCount >= MIN_KNOWN_WORD_BRAND_COUNT;
+  if (isKnownWord || word.length < MIN_CORRECTED_LENGTH || DIGIT_PATTERN.test(word)) return [];
+  const isHomophone = (spelling: string): boolean =>
+    brandCount === 0 && getPhoneticCode(word) === getPhoneticCode(spelling);
+  return (vocabulary.spellingsByInitial.get(word.charAt(0)) ?? [])
+    .filter(
+      (spelling) =>
+        Math.abs(word.length - spelling.length) <= MAX_EDIT_COUNT &&
+        distance(word, spelling) <= MAX_EDIT_COUNT,
+    )
+    .filter((spelling) => isTypo(word, spelling) || isHomophone(spelling))
     .flatMap((spelling) => vocabulary.stemsBySpelling.get(spelling) ?? []);
 }
 
@@ -94,7 +104,8 @@ export function resolveStems(
 ): string[][] {
   const stemsByToken = tokens.map((token) => [
     token.stem,
-    ...(vocabulary.stemsBySpelling.get(token.word) ?? correctTypo(vocabulary, statistics, token)),
+    ...(vocabulary.stemsBySpelling.get(token.word) ??
+      correctSpelling(vocabulary, statistics, token)),
     ...(SYNONYM_STEMS.get(token.word) ?? []),
   ]);
   tokens.forEach((token, start) => {

@@ -6,7 +6,7 @@ import {
   getFirstLetters,
   getKeyPart,
   getKeyText,
-  getPhoneticCode,
+  getKeyPhoneticCode,
   type BrandIndex,
   type BrandKey,
 } from "./brand-index.js";
@@ -18,8 +18,9 @@ export interface BrandMatch extends Span {
 
 const MIN_MISSPELT_LENGTH = 4;
 const MAX_MISSPELT_TOKEN_COUNT = 3;
+const MAX_LENGTH_DIFFERENCE = 2;
 const LETTERS_PER_TYPO = 6;
-const LETTERS_PER_PHONETIC_EDIT = 2;
+const LETTERS_PER_PHONETIC_EDIT = 1.5;
 const MIN_PHONETIC_CODE_LENGTH = 3;
 /** A key this long identifies its brand at the start of any handle or hashtag. */
 const MIN_UNIQUE_PREFIX_LENGTH = 6;
@@ -81,7 +82,8 @@ function findNearKey(
 ): BrandKey | undefined {
   return keys?.find((key) => {
     const maxEditCount = Math.max(key.text.length, text.length) / lettersPerEdit;
-    if (key.isCommonWord || Math.abs(key.text.length - text.length) > 2) return false;
+    if (key.isCommonWord || Math.abs(key.text.length - text.length) > MAX_LENGTH_DIFFERENCE)
+      return false;
     return distance(key.text, text) <= maxEditCount;
   });
 }
@@ -95,7 +97,7 @@ function findMisspeltKey(index: BrandIndex, tokens: Token[]): BrandKey | undefin
     LETTERS_PER_TYPO,
   );
   if (mistypedKey) return mistypedKey;
-  const code = getPhoneticCode(tokens);
+  const code = getKeyPhoneticCode(tokens);
   if (code.length < MIN_PHONETIC_CODE_LENGTH) return undefined;
   return findNearKey(index.keysByPhoneticCode.get(code), text, LETTERS_PER_PHONETIC_EDIT);
 }

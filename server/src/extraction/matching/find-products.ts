@@ -1,10 +1,10 @@
 import type { CatalogIndex } from "../catalog-index.js";
 import { appendToGroup } from "../collections.js";
 import weights from "../data/score-weights.json" with { type: "json" };
-import type { Passage } from "../text/passages.js";
+import { followsConjunction, type Passage } from "../text/passages.js";
 import type { Span } from "../text/tokens.js";
 import { MIN_VISIBLE_CONFIDENCE } from "../types.js";
-import { alignNames } from "./align-names.js";
+import { alignNames, type Alignment } from "./align-names.js";
 import { findAnchors, type BrandMatchesByPassage } from "./anchors.js";
 import type { IndexedProduct } from "./product-names.js";
 import { scoreCandidates, type Candidate } from "./score-candidates.js";
@@ -34,6 +34,24 @@ function getRank({ score, alignment }: Candidate): number {
   return score + weights.selection.explainedToken * alignment.tokenIndexes.length;
 }
 
+/** Whether two names share their first words, as in "Bond Repair Shampoo and Conditioner". */
+function isCoordinated(
+  selected: Alignment,
+  other: Alignment,
+  selectionsByToken: Map<number, Selection>,
+): boolean {
+  const [shorter, longer] = selected.end < other.end ? [selected, other] : [other, selected];
+  return (
+    shorter.start === longer.start &&
+    !selectionsByToken.has(other.end - 1) &&
+    !longer.tokenIndexes.includes(shorter.end - 1) &&
+    followsConjunction(
+      longer.anchor.passage,
+      longer.tokenIndexes.find((index) => index >= shorter.end) ?? 0,
+    )
+  );
+}
+
 /** Gives each token of a passage to the best candidate that uses it. */
 function selectCandidates(candidates: Candidate[]): Selection[] {
   const selectionsByToken = new Map<number, Selection>();
@@ -42,7 +60,7 @@ function selectCandidates(candidates: Candidate[]): Selection[] {
   )) {
     const { tokenIndexes, product } = alignment;
     const winner = tokenIndexes.map((index) => selectionsByToken.get(index)).find(Boolean);
-    if (!winner) {
+    if (!winner || isCoordinated(winner.alignment, alignment, selectionsByToken)) {
       const selection = { alignment, score, alternatives: [] };
       for (const index of tokenIndexes) selectionsByToken.set(index, selection);
     } else if (

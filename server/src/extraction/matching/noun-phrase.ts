@@ -1,5 +1,5 @@
 import words from "../data/words.json" with { type: "json" };
-import { getSpanTokens } from "../text/passages.js";
+import { followsConjunction, getSpanTokens } from "../text/passages.js";
 import {
   getClauseBefore,
   isClauseStart,
@@ -10,7 +10,7 @@ import {
 import { createWordSet } from "../text/word-forms.js";
 import type { Alignment } from "./align-names.js";
 import { isBrandSuffix } from "./find-brands.js";
-import { isTypeWord, isVariantWord } from "./product-types.js";
+import { isAccessory, isTypeWord, isVariantWord } from "./product-types.js";
 
 /** The words with which the creator names a product, of which an alignment may explain only some. */
 export interface NounPhrase {
@@ -25,6 +25,7 @@ export interface NounPhrase {
 }
 
 const MAX_EXTENSION_TOKEN_COUNT = 5;
+const TYPE_LIKE_VERBS = new Set(words.typeLikeVerbs);
 const PHRASE_TERMINATORS = createWordSet(words.phraseTerminators);
 
 export function isContentWord(token: Token): boolean {
@@ -52,6 +53,14 @@ function getLeadingWords({ anchor, start }: Alignment): Token[] {
   );
 }
 
+/** Whether a word continues a type, as "brush" does, and unlike the verb "highlights". */
+function extendsType(token: Token): boolean {
+  return (
+    isAccessory(token) ||
+    ((isTypeWord(token) || isVariantWord(token)) && !TYPE_LIKE_VERBS.has(token.folded))
+  );
+}
+
 /** A name ends with its last type word. What follows is a shade: "Lip Oil Cherry". */
 function getTrailingWords({ anchor, end }: Alignment): Token[] {
   const { tokens } = anchor.passage;
@@ -61,10 +70,15 @@ function getTrailingWords({ anchor, end }: Alignment): Token[] {
   );
   const trailing: Token[] = [];
   for (const token of tokens.slice(end, limit)) {
-    const previous = tokens[end + trailing.length - 1];
-    const isShade =
-      previous !== undefined && isTypeWord(previous) && !isTypeWord(token) && !isVariantWord(token);
-    if (isShade || !isContentWord(token) || isClauseStart(tokens, end + trailing.length)) break;
+    const index = end + trailing.length;
+    if (
+      !isContentWord(token) ||
+      isClauseStart(tokens, index) ||
+      followsConjunction(anchor.passage, index)
+    )
+      break;
+    const previous = tokens[index - 1];
+    if (previous && isTypeWord(previous) && !extendsType(token)) break;
     trailing.push(token);
   }
   return trailing;

@@ -1,5 +1,5 @@
 import words from "../data/words.json" with { type: "json" };
-import { isConnector, type Token } from "../text/tokens.js";
+import { isConnector, isNumber, type Token } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { CatalogProduct } from "../types.js";
 import type { BrandIndex } from "./brand-index.js";
@@ -40,10 +40,16 @@ export interface TokenizedProduct extends CatalogProduct {
 
 // Creators keep the start of a name, and drop the words that a retailer appends.
 const POSITION_DECAY = 0.8;
-const SUBTITLE_COST_FACTOR = 0.15;
+const BASE_OMISSION_COST = 0.2;
+const OPTIONAL_COST_FACTOR = 0.15;
 /** Where a retailer's subtitle starts, e.g. " with Peptides", " - Holiday Edition" or " SPF 30". */
-const SUBTITLE_PATTERN = /\s(?:with|for|pour|spf|broad spectrum|eau de)\b|\s?[-–—:]\s|\s\(/i;
+const SUBTITLE_PATTERN = /\s(?:with|for|pour|spf|broad spectrum|eau de)\b|\s?[-–—]\s|\s\(/i;
 const OPTIONAL_WORDS = createWordSet(words.optionalWords);
+
+function computeOmissionCost(weight: number, position: number, isOptional: boolean): number {
+  const cost = (BASE_OMISSION_COST + weight) * POSITION_DECAY ** position;
+  return isOptional ? cost * OPTIONAL_COST_FACTOR : cost;
+}
 
 function findOwnBrand(
   index: BrandIndex,
@@ -75,9 +81,9 @@ export function indexProduct(
     .map((token, position) => {
       const { word, stem } = token;
       const weight = getWordWeight(statistics, token);
-      const isOptional = token.startOffset > subtitleOffset || OPTIONAL_WORDS.has(word);
-      const omissionCost =
-        weight * POSITION_DECAY ** position * (isOptional ? SUBTITLE_COST_FACTOR : 1);
+      const isOptional =
+        token.startOffset > subtitleOffset || (position > 0 && OPTIONAL_WORDS.has(word));
+      const omissionCost = computeOmissionCost(isNumber(token) ? 0 : weight, position, isOptional);
       return { word, stem, weight, omissionCost, isOptional, isVariant: isVariantWord(token) };
     });
 

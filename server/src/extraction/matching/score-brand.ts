@@ -1,6 +1,7 @@
 import weights from "../data/score-weights.json" with { type: "json" };
-import { isClauseStart } from "../text/tokens.js";
+import { isClauseStart, isFunctionWord } from "../text/tokens.js";
 import type { Alignment } from "./align-names.js";
+import type { Anchor } from "./anchors.js";
 import { isBrandSuffix } from "./find-brands.js";
 import type { NameCoverage } from "./name-coverage.js";
 import { getContentWordsBefore, isContentWord, type NounPhrase } from "./noun-phrase.js";
@@ -51,18 +52,45 @@ function followsOtherProduct({ anchor, start }: Alignment, { gap, leading }: Nou
   return start > anchor.end && gap.some((token) => isTypeWord(token) && !leading.includes(token));
 }
 
+/** Without a brand or a type word beside it, "low tide" is a product only as a whole list item. */
+function isEverydayPhrase(
+  { anchor, start }: Alignment,
+  phrase: NounPhrase,
+  { isComplete }: NameCoverage,
+): boolean {
+  const { tokens, source } = anchor.passage;
+  const hasBrand =
+    anchor.type === "exact" || !tokens.slice(anchor.start, anchor.end).every(isFunctionWord);
+  if (hasBrand || [...phrase.aligned, ...phrase.trailing].some(isTypeWord)) return false;
+  return (
+    source === "captions" ||
+    !isClauseStart(tokens, start) ||
+    (anchor.type === "absent" && !isComplete)
+  );
+}
+
+/** A common word is a brand only beside the name: "Fresh Rose Mask", but not "fresh from a mask". */
+function getEffectiveAnchorType({ anchor }: Alignment, { gap }: NounPhrase): Anchor["type"] {
+  const isAdjacent = gap.every(
+    (token) => !isFunctionWord(token) || token.folded === "by" || token.folded === "the",
+  );
+  return anchor.type === "commonWord" && !isAdjacent ? "elsewhere" : anchor.type;
+}
+
 /** Scores how surely the name belongs to the anchor's brand. A doubtful brand needs a rarer name. */
 export function scoreBrand(
   alignment: Alignment,
   phrase: NounPhrase,
-  { evidence }: NameCoverage,
+  coverage: NameCoverage,
 ): number {
-  const { bias, minEvidence } = weights.anchors[alignment.anchor.type];
-  let score = bias + weights.brand.evidenceShortfall * Math.max(minEvidence - evidence, 0);
+  const anchorType = getEffectiveAnchorType(alignment, phrase);
+  const { bias, minEvidence } = weights.anchors[anchorType];
+  let score = bias + weights.brand.evidenceShortfall * Math.max(minEvidence - coverage.evidence, 0);
   score += weights.brand.gapToken * phrase.gap.length;
   if (followsOtherProduct(alignment, phrase)) score += weights.brand.afterOtherProduct;
   if (isInOtherSentence(alignment)) score += weights.brand.otherSentence;
   if (isDetachedFromBrand(alignment, phrase)) score += weights.brand.detached;
   if (hasOtherOwner(alignment, phrase)) score += weights.brand.otherOwner;
+  if (isEverydayPhrase(alignment, phrase, coverage)) score += weights.brand.everydayPhrase;
   return score;
 }

@@ -1,14 +1,8 @@
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import disclosures from "../data/disclosures.json" with { type: "json" };
-import { getSpanTokens, type Passage } from "../text/passages.js";
+import { getSpanText, getSpanTokens, type Passage } from "../text/passages.js";
 import { buildPhraseIndex, findPhrases, type PhraseIndex } from "../text/phrases.js";
-import {
-  expandToSentence,
-  getClauseBefore,
-  isClauseStart,
-  type Span,
-  type Token,
-} from "../text/tokens.js";
+import { expandToSentence, getClauseBefore, isClauseStart, type Span } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 
 const COMPENSATIONS = ["paid", "gifted"] as const;
@@ -76,16 +70,20 @@ function isNegated({ passage, sentence, start }: Cue): boolean {
   return preceding.findLastIndex((token) => NEGATIONS.has(token.word)) > terminatorIndex;
 }
 
-function isStandalone({ passage: { tokens }, start, end }: Cue): boolean {
-  const isDelimited = (index: number, neighbor: Token | undefined): boolean => {
-    return isClauseStart(tokens, index) || neighbor?.type !== "word";
-  };
+/** Whether a label is a hashtag, is set off by punctuation, or is a capital "AD" in a title. */
+function isStandalone(cue: Cue): boolean {
+  const { passage, start, end } = cue;
+  const { tokens, text, source } = passage;
   const token = tokens[start];
-  if (token?.folded !== token?.word) return false;
-  return (
-    token?.type === "hashtag" ||
-    (isDelimited(start, tokens[start - 1]) && isDelimited(end, tokens[end]))
-  );
+  const isPlural = token?.folded !== token?.word;
+  if (isPlural) return false;
+  if (token?.type === "hashtag") return true;
+
+  const opensClause = isClauseStart(tokens, start) || tokens[start - 1]?.type !== "word";
+  const closesClause = isClauseStart(tokens, end) || tokens[end]?.type !== "word";
+  const isCapitalized =
+    source === "title" && getSpanText(passage, cue) === "AD" && text !== text.toUpperCase();
+  return isCapitalized ? opensClause || closesClause : opensClause && closesClause;
 }
 
 function createCue(passage: Passage, span: Span, type: CueType): Cue {
@@ -114,7 +112,9 @@ function findHashtagCues(passage: Passage): Cue[] {
 }
 
 export function findCues(passage: Passage): Cue[] {
-  const namingPhrases = findPhrases(passage.tokens, NAMING_PHRASES);
+  const namingPhrases = findPhrases(passage.tokens, NAMING_PHRASES).filter(({ end, value }) => {
+    return value.syntax !== "brandAfter" || end < passage.tokens.length;
+  });
   const namingTokens = new Set(namingPhrases.flatMap((span) => getSpanTokens(passage, span)));
   // In "this video is sponsored by X", the phrase that names the sponsor wins.
   const unnamedPhrases = findPhrases(passage.tokens, UNNAMED_PHRASES).filter((span) => {

@@ -1,16 +1,15 @@
-import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import type { BrandMatchesByPassage } from "../matching/anchors.js";
 import type { BrandIndex } from "../matching/brand-index.js";
 import { isVisible, type ProductMatch } from "../matching/find-products.js";
 import { formatExcerpt } from "../text/excerpts.js";
-import { getSeparator, getSpanText, getSpanTokens, type Passage } from "../text/passages.js";
-import { hasWord, type Span } from "../text/tokens.js";
-import { createWordSet } from "../text/word-forms.js";
+import { getSpanText, type Passage } from "../text/passages.js";
+import type { Span } from "../text/tokens.js";
 import type { Sponsorship } from "../types.js";
 import { findCues, type Cue } from "./cues.js";
 import { findDefinedMarker, listLineMarkers } from "./footnotes.js";
 import { findNearbyBrands, locateBrands, type BrandLocations } from "./nearby-brands.js";
 import { findSponsor, type Sponsor } from "./sponsors.js";
+import { isStatement, isVideoWideGift } from "./statements.js";
 
 /** The mentions that a disclosure makes sponsored. */
 type Scope =
@@ -30,63 +29,66 @@ export interface Disclosure {
 interface VideoFacts {
   brandLocations: BrandLocations;
   productLines: Set<Passage>;
+  productHeadings: Set<Passage>;
   usedMarkers: Set<string>;
+  isSingleBrandVideo: boolean;
 }
 
 const MAX_EVIDENCE_LENGTH = 80;
 const BRAND_REASONS = { paid: "paid_by_brand", gifted: "gifted_by_brand" } as const;
-const CONDITIONS = createWordSet(disclosureWords.conditions);
-const ENQUIRIES = createWordSet(disclosureWords.enquiries);
-const LEGEND_WORDS = createWordSet(disclosureWords.legendWords);
-const PARTIAL_QUANTIFIERS = createWordSet(disclosureWords.partialQuantifiers);
 
-/** Whether the sentence is a policy, an offer or a question, not a statement about this video. */
-function isHypothetical({ passage, sentence, start, end, syntax }: Cue): boolean {
-  if (passage.tokens[start]?.type === "hashtag") return false;
-  const tokens = getSpanTokens(passage, sentence);
-  if (syntax === "label") return passage.source !== "title" && hasWord(tokens, ENQUIRIES);
-  return (
-    hasWord(tokens, ENQUIRIES) ||
-    hasWord(tokens, LEGEND_WORDS) ||
-    hasWord(getSpanTokens(passage, { start: sentence.start, end }), CONDITIONS) ||
-    passage.tokens[start - 1]?.word === "for" ||
-    getSeparator(passage, sentence.end).startsWith("?")
-  );
-}
-
-/** Whether the cue labels a list item that is not in the catalog: "Silk scarf (gifted)". */
-function isItemLabel({ passage, compensation, start, end }: Cue): boolean {
-  const isLabel =
-    passage.tokens[start]?.type === "word" && passage.tokens[start]?.boundary === "clause";
-  return (
-    passage.source === "description" &&
-    compensation === "gifted" &&
-    isLabel &&
-    end - start <= 2 &&
-    passage.tokens[end]?.boundary !== "word"
-  );
-}
-
-function findUnnamedScope(cue: Cue, facts: VideoFacts): Scope | null {
-  const { passage, sentence } = cue;
+/** Finds what a cue covers when it names no sponsor, from its position in the text. */
+function findImpliedScope(cue: Cue, facts: VideoFacts): Scope | null {
+  const { passage } = cue;
   const marker = facts.productLines.has(passage) ? null : findDefinedMarker(cue, facts.usedMarkers);
-  if (marker !== null) return { type: "marker", marker };
-  if (isHypothetical(cue)) return null;
+  if (marker !== null) return facts.usedMarkers.has(marker) ? { type: "marker", marker } : null;
+  if (!isStatement(cue)) return null;
 
   const brands = findNearbyBrands(facts.brandLocations, cue);
   if (brands.length > 0) return { type: "brands", brands };
-  if (cue.compensation === "paid") return { type: "video" };
-  if (passage.text.endsWith(":")) return { type: "section", heading: passage };
-  const isPartial =
-    hasWord(getSpanTokens(passage, sentence), PARTIAL_QUANTIFIERS) || isItemLabel(cue);
-  return { type: isPartial ? "unspecified" : "video" };
+  if (passage.text.endsWith(":") && facts.productHeadings.has(passage))
+    return { type: "section", heading: passage };
+  if (cue.syntax === "label" && passage.text.endsWith(":")) return null;
+  if (cue.compensation === "paid" || isVideoWideGift(cue, facts.isSingleBrandVideo))
+    return { type: "video" };
+  return requiresBrand(cue) ? null : { type: "unspecified" };
+}
+
+function requiresBrand({ syntax }: Cue): boolean {
+  return syntax === "brandAfter" || syntax === "brandBefore";
 }
 
 function findScope(cue: Cue, sponsor: Sponsor, facts: VideoFacts): Scope | null {
-  if (sponsor.type === "brand") return { type: "brands", brands: sponsor.brands };
-  if (sponsor.type === "person" || cue.syntax === "brandAfter" || cue.syntax === "brandBefore")
-    return null;
-  return sponsor.type === "unrelated" ? { type: "unrelated" } : findUnnamedScope(cue, facts);
+  switch (sponsor.type) {
+    case "brand":
+      return { type: "brands", brands: sponsor.brands };
+    case "person":
+      return null;
+    case "unrelated":
+      return requiresBrand(cue) ? null : { type: "unrelated" };
+    case "generic":
+      // "They sent me this" discloses a gift, but "working with them" no payment.
+      return requiresBrand(cue) && cue.compensation === "paid"
+        ? null
+        : findImpliedScope(cue, facts);
+    case "unnamed":
+      return requiresBrand(cue) ? null : findImpliedScope(cue, facts);
+  }
+}
+
+function collectVideoFacts(
+  brandMatches: BrandMatchesByPassage,
+  productMatches: ProductMatch[],
+): VideoFacts {
+  const visibleMatches = productMatches.filter(isVisible);
+  const productLines = [...new Set(visibleMatches.map((match) => match.passage))];
+  return {
+    brandLocations: locateBrands(brandMatches, visibleMatches),
+    productLines: new Set(productLines),
+    productHeadings: new Set(productLines.flatMap((line) => line.heading ?? [])),
+    usedMarkers: new Set(productLines.flatMap(listLineMarkers)),
+    isSingleBrandVideo: new Set(visibleMatches.map((match) => match.product.brand)).size === 1,
+  };
 }
 
 function createDisclosure(
@@ -117,20 +119,14 @@ export function detectDisclosures(
   brandMatches: BrandMatchesByPassage,
   productMatches: ProductMatch[],
 ): Disclosure[] {
-  const visibleMatches = productMatches.filter(isVisible);
-  const productLines = new Set(visibleMatches.map((match) => match.passage));
-  const usedMarkers = new Set([...productLines].flatMap((line) => [...listLineMarkers(line)]));
-  const facts = {
-    brandLocations: locateBrands(brandMatches, visibleMatches),
-    productLines,
-    usedMarkers,
-  };
-
-  const disclosures = [...brandMatches.keys()].flatMap(findCues).flatMap((cue) => {
+  const facts = collectVideoFacts(brandMatches, productMatches);
+  const passages = [...brandMatches.keys()];
+  const disclosures = passages.flatMap(findCues).flatMap((cue) => {
     const sponsor = findSponsor(index, cue);
+    // The "#ad" in the title of another video says nothing about this one.
+    if (cue.passage.isOtherVideoTitle && cue.syntax === "label") return [];
     const scope = findScope(cue, sponsor, facts);
-    const isUnusedLegend = scope?.type === "marker" && !usedMarkers.has(scope.marker);
-    return scope && !isUnusedLegend ? [createDisclosure(cue, sponsor, scope)] : [];
+    return scope ? [createDisclosure(cue, sponsor, scope)] : [];
   });
   return dropExplainedDisclosures(disclosures);
 }

@@ -10,7 +10,7 @@ export function findSponsorship(
 ): Sponsorship | null {
   const brand = matches[0]?.product.brand ?? "";
   const lines = [...new Set(matches.map((match) => match.passage))];
-  const markers = new Set(lines.flatMap((line) => [...listLineMarkers(line)]));
+  const markers = new Set(lines.flatMap(listLineMarkers));
   const headings = new Set(lines.map((line) => line.heading));
 
   const productDisclosures = disclosures.filter(({ scope }) => {

@@ -6,7 +6,6 @@ import type { Cue } from "./cues.js";
 
 /** E.g. "*", "**", "†" or "🎁". A plus sign counts only in brackets, since names contain it. */
 const MARKER_PATTERN = /\*+|[†‡^°~]+|\(\+\)|(?![®™©])\p{Extended_Pictographic}/gu;
-const MAX_LEGEND_LENGTH = 200;
 const LEGEND_WORDS = createWordSet(disclosureWords.legendWords);
 const ASTERISK_WORDS = createWordSet(["asterisk", "asterix", "star", "starred"]);
 const STATEMENT_WORDS = createWordSet(["this", "these", "all", "everything"]);
@@ -15,8 +14,17 @@ function listMarkers(text: string): string[] {
   return text.match(MARKER_PATTERN) ?? [];
 }
 
-export function listLineMarkers({ source, text }: Passage): Set<string> {
-  return new Set(source === "description" ? listMarkers(text) : []);
+export function listLineMarkers({ source, text }: Passage): string[] {
+  return source === "description" ? listMarkers(text) : [];
+}
+
+/** Whether a marker before the cue is a footnote ("*PR sample") and not emphasis or a bullet. */
+function isFootnote(cue: Cue, marker: string, usedMarkers: Set<string>): boolean {
+  const { passage, sentence, start, compensation } = cue;
+  if (passage.tokens[start]?.type === "hashtag" || passage.text.endsWith(marker)) return false;
+  const isAboutVideo = hasWord(getSpanTokens(passage, sentence), STATEMENT_WORDS);
+  const isUsed = usedMarkers.has(marker);
+  return compensation === "paid" ? isUsed && !isAboutVideo : isUsed || !isAboutVideo;
 }
 
 /**
@@ -26,32 +34,16 @@ export function listLineMarkers({ source, text }: Passage): Set<string> {
 export function findDefinedMarker(cue: Cue, usedMarkers: Set<string>): string | null {
   const { passage, sentence } = cue;
   if (passage.source !== "description") return null;
-  const cueOffset = passage.tokens[cue.start]?.startOffset ?? 0;
-  const textBefore = passage.text.slice(Math.max(cueOffset - MAX_LEGEND_LENGTH, 0), cueOffset);
-  const textAfter = passage.text.slice(cueOffset, cueOffset + MAX_LEGEND_LENGTH);
   const tokens = getSpanTokens(passage, sentence);
+  const cueOffset = passage.tokens[cue.start]?.startOffset;
+  const textBefore = passage.text.slice(passage.tokens[sentence.start - 1]?.endOffset, cueOffset);
+  const textAfter = passage.text.slice(cueOffset, passage.tokens[sentence.end]?.startOffset);
   const markerBefore = listMarkers(textBefore).at(-1);
   const markerAfter = listMarkers(textAfter).at(0);
 
-  if (hasWord(tokens, ASTERISK_WORDS)) return "*";
-  const isDefinedAfter = hasWord(
-    getSpanTokens(passage, { start: cue.end, end: sentence.end }),
-    LEGEND_WORDS,
-  );
-  if (
-    isDefinedAfter &&
-    markerAfter &&
-    !hasWord(getSpanTokens(passage, { start: sentence.start, end: cue.start }), LEGEND_WORDS)
-  )
-    return markerAfter;
-  if (hasWord(tokens, LEGEND_WORDS) || `${textBefore}${textAfter}`.includes("="))
+  if (hasWord(tokens, ASTERISK_WORDS)) return markerBefore ?? "*";
+  if (hasWord(tokens, LEGEND_WORDS) || (textBefore + textAfter).includes("=")) {
     return markerBefore ?? markerAfter ?? null;
-
-  // Without a defining word, a marker may be emphasis: "*This video is sponsored*".
-  if (markerBefore === undefined || passage.tokens[cue.start]?.type === "hashtag") return null;
-  if (textAfter.endsWith(markerBefore)) return null;
-  const isStatement = hasWord(tokens, STATEMENT_WORDS);
-  if (cue.compensation === "paid")
-    return usedMarkers.has(markerBefore) && !isStatement ? markerBefore : null;
-  return usedMarkers.has(markerBefore) || !isStatement ? markerBefore : null;
+  }
+  return markerBefore && isFootnote(cue, markerBefore, usedMarkers) ? markerBefore : null;
 }

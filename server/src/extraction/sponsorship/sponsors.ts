@@ -1,14 +1,20 @@
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import type { BrandIndex } from "../matching/brand-index.js";
-import { findBrands, findTagKey, isBrandSuffix, type BrandMatch } from "../matching/find-brands.js";
-import { getSpanTokens } from "../text/passages.js";
-import { hasWord, isFunctionWord, type Span, type Token } from "../text/tokens.js";
+import { findBrands, findTagKey, isBrandSuffix } from "../matching/find-brands.js";
+import { followsConjunction, getSpanTokens } from "../text/passages.js";
+import { hasWord, isClauseStart, isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { Cue } from "./cues.js";
 
 /** Who a cue says paid or gave. The span covers both the cue and the name. */
 export interface Sponsor extends Span {
-  type: "brand" | "unrelated" | "person" | "unnamed";
+  /** "generic" is a reference such as "they" or "the brand". */
+  type: "brand" | "unrelated" | "person" | "generic" | "unnamed";
+  brands: string[];
+}
+
+interface Name extends Span {
+  /** Empty when the name is not a catalog brand. */
   brands: string[];
 }
 
@@ -47,30 +53,55 @@ function joinSpans(cue: Cue, name: Span): Span {
   return { start: offset < 0 ? name.start : searchStart + offset, end: cue.end };
 }
 
-/** Reads away from the cue, over brands and filler, up to the first other word. */
-function readNames(
-  index: BrandIndex,
-  cue: Cue,
-  span: Span,
-): { matches: BrandMatch[]; readTokens: Token[]; stopIndex?: number } {
+/** Lists the brands and the words that are not filler in `span`, nearest to the cue first. */
+function listNames(index: BrandIndex, cue: Cue, span: Span): Name[] {
   const tokens = getSpanTokens(cue.passage, span);
   const brandMatches = findBrands(index, tokens);
-  const entries = [...tokens.entries()];
-  const matches: BrandMatch[] = [];
-  const readTokens: Token[] = [];
-  for (const [offset, token] of span.start < cue.start ? entries.reverse() : entries) {
-    const match = brandMatches.find(({ start, end }) => start <= offset && offset < end);
-    readTokens.push(token);
-    if (match && (match.type === "exact" || !isFiller(token))) {
-      matches.push({ ...match, start: span.start + match.start, end: span.start + match.end });
-    } else if (
-      matches.length > 0 ? token.word !== "and" && !isBrandSuffix(token) : !isFiller(token)
-    ) {
-      return { matches, readTokens, stopIndex: span.start + offset };
-    }
-    if (GENERIC_SPONSORS.has(token.word) && isFunctionWord(token)) break;
-  }
-  return { matches, readTokens };
+  const names: Name[] = [];
+  tokens.forEach((token, offset) => {
+    const start = span.start + offset;
+    const match = brandMatches.find((brandMatch) => brandMatch.start === offset);
+    if (start < (names.at(-1)?.end ?? 0) || (isFiller(token) && match?.type !== "exact")) return;
+    names.push({
+      start,
+      end: span.start + (match?.end ?? offset + 1),
+      brands: match?.brands ?? [],
+    });
+  });
+  return span.start < cue.start ? names.reverse() : names;
+}
+
+/** Skips the words that continue a brand's name: "Thanks to Pomlo India for sponsoring". */
+function skipBrandQualifiers({ passage, syntax }: Cue, names: Name[]): Name[] {
+  const brandIndex = names.findIndex(({ brands }) => brands.length > 0);
+  const skippedNames = names.slice(0, Math.max(brandIndex, 0));
+  const continuesBrand = skippedNames.every(({ start }, index) => {
+    return names[index + 1]?.end === start && !isClauseStart(passage.tokens, start);
+  });
+  const isSkippable = syntax === "sponsorBefore" && passage.source !== "captions" && continuesBrand;
+  return isSkippable ? names.slice(skippedNames.length) : names;
+}
+
+/** Returns the nearest name, with the brands that "and" joins to it: "Pomlo, Fresh and Kelvane". */
+function selectJoinedNames({ passage }: Cue, nearest: Name, names: Name[]): Name[] {
+  const otherWordIndex = names.findIndex(({ brands }) => brands.length === 0);
+  const brandNames = otherWordIndex < 0 ? names : names.slice(0, otherWordIndex);
+  return brandNames.some(({ start }) => followsConjunction(passage, start))
+    ? brandNames
+    : [nearest];
+}
+
+function classifyOtherSponsor(cue: Cue, span: Span, nearest: Name | undefined): Sponsor["type"] {
+  const isBefore = span.start < cue.start;
+  const readSpan = isBefore
+    ? { start: nearest?.start ?? span.start, end: span.end }
+    : { start: span.start, end: nearest?.end ?? span.end };
+  const tokens = getSpanTokens(cue.passage, readSpan);
+  if (hasWord(tokens, GENERIC_SPONSORS)) return "generic";
+  // "Our friends at Sitewright" are a company.
+  if (hasWord(tokens, PERSONAL_SOURCES) && !tokens.some(({ word }) => word === "at"))
+    return "person";
+  return nearest ? "unrelated" : "unnamed";
 }
 
 export function findSponsor(index: BrandIndex, cue: Cue): Sponsor {
@@ -80,18 +111,13 @@ export function findSponsor(index: BrandIndex, cue: Cue): Sponsor {
     return { ...cueSpan, type: brands.length > 0 ? "brand" : "unrelated", brands };
   }
 
-  const { matches, readTokens, stopIndex } = readNames(index, cue, getSearchSpan(cue));
-  const farthestMatch = matches.at(-1);
-  if (farthestMatch) {
-    return {
-      ...joinSpans(cue, farthestMatch),
-      type: "brand",
-      brands: matches.flatMap((match) => match.brands),
-    };
+  const span = getSearchSpan(cue);
+  const names = skipBrandQualifiers(cue, listNames(index, cue, span));
+  const [nearest] = names;
+  if (!nearest || nearest.brands.length === 0) {
+    return { ...cueSpan, type: classifyOtherSponsor(cue, span, nearest), brands: [] };
   }
-  const isCompany = readTokens.some((token) => token.word === "at");
-  if (hasWord(readTokens, PERSONAL_SOURCES) && !isCompany)
-    return { ...cueSpan, type: "person", brands: [] };
-  const isUnnamed = stopIndex === undefined || hasWord(readTokens, GENERIC_SPONSORS);
-  return { ...cueSpan, type: isUnnamed ? "unnamed" : "unrelated", brands: [] };
+  const sponsors = selectJoinedNames(cue, nearest, names);
+  const brands = sponsors.flatMap((name) => name.brands);
+  return { ...joinSpans(cue, sponsors.at(-1) ?? nearest), type: "brand", brands };
 }

@@ -14,6 +14,8 @@ export interface Passage {
   isOtherVideoTitle: boolean;
 }
 
+const CONJUNCTION_SIGNS = new Set(["&", "+", "/"]);
+
 export function createPassage(
   source: Passage["source"],
   text: string,
@@ -36,4 +38,12 @@ export function getSpanText({ text, tokens }: Passage, span: Span): string {
 /** Returns the punctuation and spaces before the token at `index`, or after the last token. */
 export function getSeparator({ text, tokens }: Passage, index: number): string {
   return text.slice(tokens[index - 1]?.endOffset, tokens[index]?.startOffset);
+}
+
+/** Whether "and", "&", "+" or "/" comes before the token at `index`. */
+export function followsConjunction(passage: Passage, index: number): boolean {
+  return (
+    passage.tokens[index - 1]?.folded === "and" ||
+    CONJUNCTION_SIGNS.has(getSeparator(passage, index).trim())
+  );
 }

@@ -93,7 +93,7 @@ export function expandToSentence(tokens: Token[], span: Span, maxTokenCount: num
 /** Returns up to `maxTokenCount` tokens that precede `index` in its clause. */
 export function getClauseBefore(tokens: Token[], index: number, maxTokenCount: number): Token[] {
   let start = index;
-  while (index - start < maxTokenCount && !isClauseStart(tokens, start)) start -= 1;
+  while (start > Math.max(index - maxTokenCount, 0) && !isClauseStart(tokens, start)) start -= 1;
   return tokens.slice(start, index);
 }
 

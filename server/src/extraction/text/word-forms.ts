@@ -1,3 +1,4 @@
+import { doubleMetaphone } from "double-metaphone";
 import { foldText } from "../../text.js";
 import spellings from "../data/spellings.json" with { type: "json" };
 import { memoizeByWord } from "./memoize.js";
@@ -26,6 +27,9 @@ function computeWordForms(text: string): WordForms {
 }
 
 export const getWordForms = memoizeByWord(computeWordForms);
+
+/** Encodes a word's consonant sounds. Codes can be joined, since a leading vowel ("A") is dropped. */
+export const getPhoneticCode = memoizeByWord((word) => doubleMetaphone(word)[0].replace("A", ""));
 
 /** Builds a set that is queried with a token's `word`. */
 export function createWordSet(words: string[]): Set<string> {

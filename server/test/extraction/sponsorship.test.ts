@@ -1,0 +1,220 @@
+import { describe, expect, it } from "vitest";
+import { createCaptions, extractFrom, listSponsoredIds } from "./fixtures.js";
+
+const PRODUCT_LIST = "Pomlo Jelly Lip Oil\nKelvane Niacinamide 10% Serum";
+
+function createVideo(note) {
+  return { description: `${PRODUCT_LIST}\n\n${note}` };
+}
+
+function getSponsorship(video) {
+  return extractFrom(video).mentions.find((mention) => mention.productId === "lip-oil").sponsorship;
+}
+
+describe("the platform's declaration", () => {
+  it("covers every mention", () => {
+    const video = { ...createVideo("Not sponsored."), hasPaidPromotion: true };
+
+    expect(listSponsoredIds(video)).toEqual(["lip-oil", "serum"]);
+  });
+
+  it("takes precedence as the reason", () => {
+    const video = { ...createVideo("Gifted by Pomlo"), hasPaidPromotion: true };
+
+    expect(getSponsorship(video)).toEqual({
+      reason: "paid_promotion",
+      source: "platform",
+      evidence: null,
+    });
+  });
+});
+
+describe("a disclosure that names a brand", () => {
+  it.each([
+    "This video is sponsored by Pomlo.",
+    "Sponsored by: Pomlo",
+    "Sponsored by my friends at Pomlo",
+    "Huge thanks to the Pomlo team for sponsoring!",
+    "Thank you Pomlo for partnering with me",
+    "Paid partnership with @pomlobeauty",
+    "This video was made in collaboration with Pomlo.",
+    "Pomlo kindly sent me these to try.",
+    "Pomlo sponsored a portion of this video.",
+    "Products courtesy of Pomlo",
+    "Not sponsored, but the lip oil was gifted by Pomlo.",
+    "Sponsored by Pomlo. I bought the Kelvane myself.",
+    "Sponsored by Pomlo, Kelvane was bought by me",
+    "#PomloPartner",
+    "#ad #pomlo",
+    "Thanks to Pomlo for sponsoring\n#ad",
+  ])("covers only that brand: %s", (note) => {
+    expect(listSponsoredIds(createVideo(note))).toEqual(["lip-oil"]);
+  });
+
+  it("covers each brand of a list", () => {
+    expect(listSponsoredIds(createVideo("Gifted by Pomlo and Kelvane"))).toEqual([
+      "lip-oil",
+      "serum",
+    ]);
+  });
+
+  it.each([
+    [
+      "The lip oil was gifted by Pomlo https://pomlo.example/a",
+      "gifted_by_brand",
+      "gifted by Pomlo",
+    ],
+    [
+      "Thanks to Pomlo for sponsoring, they rock",
+      "paid_by_brand",
+      "Thanks to Pomlo for sponsoring",
+    ],
+  ])("gives a short excerpt as evidence: %s", (note, reason, evidence) => {
+    expect(getSponsorship(createVideo(note))).toEqual({ reason, source: "description", evidence });
+  });
+});
+
+describe("a disclosure near a brand", () => {
+  it.each(["(gifted)", "- PR", "[AD]", "c/o", "was sent to me for review"])(
+    "covers its line: %s",
+    (label) => {
+      const description = `Pomlo Jelly Lip Oil ${label}\nKelvane Niacinamide 10% Serum`;
+
+      expect(listSponsoredIds({ description })).toEqual(["lip-oil"]);
+    },
+  );
+
+  it("covers 30 seconds of captions", () => {
+    const captions = createCaptions({
+      10: "Here is the Pomlo Jelly Lip Oil.",
+      40: "They sent me this one.",
+      71: "Here is the Kelvane Niacinamide 10% Serum.",
+    });
+
+    expect(listSponsoredIds({ captions })).toEqual(["lip-oil"]);
+  });
+
+  it("covers the list that it heads", () => {
+    const description = "Gifted:\nPomlo Jelly Lip Oil\n\nBought:\nKelvane Niacinamide 10% Serum";
+
+    expect(listSponsoredIds({ description })).toEqual(["lip-oil"]);
+  });
+
+  it("is not cancelled by a spoken 'not sponsored'", () => {
+    const captions = createCaptions({ 5: "this isn't sponsored pomlo sent me the jelly lip oil" });
+
+    expect(listSponsoredIds({ captions })).toEqual(["lip-oil"]);
+  });
+});
+
+describe("a footnote marker", () => {
+  const MARKED_LIST =
+    "Pomlo Jelly Lip Oil*\nKelvane Niacinamide 10% Serum**\nFresh Petal Dew Toner";
+
+  it.each([
+    ["* = gifted", ["lip-oil"]],
+    ["*PR sample", ["lip-oil"]],
+    ["* denotes a paid partnership", ["lip-oil"]],
+    ["Anything marked with an asterisk was sent to me by the brand.", ["lip-oil"]],
+    ["Products with a * were gifted", ["lip-oil"]],
+    ["*These were gifted by the brands", ["lip-oil"]],
+    ["PR samples are marked **", ["serum"]],
+    ["* = affiliate link, ** = gifted", ["serum"]],
+    ["* gifted ** affiliate link", ["lip-oil"]],
+    ["* = affiliate link", []],
+    ["† = gifted", []],
+  ])("follows the legend: %s", (legend, expectedIds) => {
+    expect(listSponsoredIds({ description: `${MARKED_LIST}\n\n${legend}` })).toEqual(expectedIds);
+  });
+
+  it("leaves the brand's unmarked products organic", () => {
+    const description = "*Pomlo Jelly Lip Oil\nPomlo Cheeky Blush Stick\n\n* = gifted";
+
+    expect(listSponsoredIds({ description })).toEqual(["lip-oil"]);
+  });
+
+  it("does not make the video sponsored when no product carries it", () => {
+    expect(extractFrom(createVideo("* indicates a PR sample")).isSponsoredVideo).toBe(false);
+  });
+});
+
+describe("an unrelated sponsor", () => {
+  it.each(["This video is sponsored by Sitewright.", "Thanks to Sitewright for sponsoring! #ad"])(
+    "marks the video and no mention: %s",
+    (note) => {
+      expect(extractFrom(createVideo(note))).toMatchObject({
+        isSponsoredVideo: true,
+        mentions: [{ sponsorship: null }, { sponsorship: null }],
+      });
+    },
+  );
+
+  it("does not cover a brand that is spoken soon after", () => {
+    const captions = createCaptions({
+      5: "today is sponsored by sitewright",
+      9: "now on to the pomlo jelly lip oil",
+    });
+
+    expect(listSponsoredIds({ captions })).toEqual([]);
+  });
+});
+
+describe("a disclosure that names no sponsor", () => {
+  it.each([
+    "#ad",
+    "This video is sponsored.",
+    "*Contains paid product placement*",
+    "These were sent to me, but this video is not sponsored.",
+    "Not sponsored, just gifted!",
+  ])("covers every mention: %s", (note) => {
+    expect(listSponsoredIds(createVideo(note))).toEqual(["lip-oil", "serum"]);
+  });
+
+  it.each(["AD | My morning routine", "My morning routine AD"])(
+    "is found in the title: %s",
+    (title) => {
+      expect(getSponsorship({ title, description: PRODUCT_LIST })).toEqual({
+        reason: "video_disclosure",
+        source: "title",
+        evidence: "AD",
+      });
+    },
+  );
+});
+
+it("marks only the video when unspecified products were gifted", () => {
+  expect(extractFrom(createVideo("Some products were sent to me."))).toMatchObject({
+    isSponsoredVideo: true,
+    mentions: [{ sponsorship: null }, { sponsorship: null }],
+  });
+});
+
+it.each([
+  "Not sponsored",
+  "This video isn’t sponsored by Pomlo.",
+  "This is NOT a sponsored video.",
+  "I am not affiliated with, paid or sponsored by Pomlo.",
+  "None of the products in this video were gifted.",
+  "I wish Pomlo sponsored this video.",
+  "#notsponsored #adorable #advice",
+  "The lip oil was gifted by my sister.",
+  "These were sent to me by a subscriber.",
+  "My mum gifted me the Pomlo one.",
+  "For paid promotions, e-mail me at hello@creator.example",
+  "Business/PR: hello@creator.example",
+  "PR: hello@creator.example",
+  "Send PR samples to my PO box",
+  "Sponsored videos are always labelled.",
+  "Products may have been gifted.",
+  "Is this video sponsored? Nope.",
+  "Some links are affiliate links.",
+  "Use code DEW10 for 10% off at Pomlo",
+  "Music provided by Tunewell",
+  "In collaboration with my friend Noor",
+  "She is a gifted artist.",
+])("finds no disclosure in: %s", (note) => {
+  expect(extractFrom(createVideo(note))).toMatchObject({
+    isSponsoredVideo: false,
+    mentions: [{ sponsorship: null }, { sponsorship: null }],
+  });
+});
