@@ -36,7 +36,7 @@ function findContextEnd({ passage, end }: ProductMatch, next: ProductMatch | und
 function delimitPassageRemarks(matches: ProductMatch[]): Remark[] {
   return matches.map((match, index) => {
     const isOtherProduct = (other: ProductMatch): boolean =>
-      isVisible(other) && other.product !== match.product;
+      isVisible(other) && other.product !== match.product && other.start !== match.start;
     const previous = matches
       .slice(Math.max(index - MAX_TOKENS_BEFORE, 0), index)
       .findLast(isOtherProduct);

@@ -34,6 +34,7 @@ describe("in a description", () => {
     ["a fragrance's flanker", "Orvélie Low Tide Intense"],
     ["a brush named after a product", "Ochrene Second Dawn Concealer Brush"],
     ["the same name from another brand", "Zarnell Big Flutter Mascara"],
+    ["a name labelled with another brand", "Zarnell: Big Flutter Mascara"],
     ["an everyday phrase", "We walked along the beach at low tide."],
     ["a generic product", "On Sundays I use a green clay mask."],
     ["hashtags", "#pomlo #jelly #lip #oil"],

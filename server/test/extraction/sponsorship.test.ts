@@ -44,6 +44,9 @@ describe("a disclosure that names a brand", () => {
     "Not sponsored, but the lip oil was gifted by Pomlo.",
     "Sponsored by Pomlo. I bought the Kelvane myself.",
     "Sponsored by Pomlo, Kelvane was bought by me",
+    "A no makeup look sponsored by Pomlo",
+    "Thanks to Pomlo Australia for sponsoring",
+    "Thank you @pomlo for the goodies",
     "#PomloPartner",
     "#ad #pomlo",
     "Thanks to Pomlo for sponsoring\n#ad",
@@ -89,6 +92,16 @@ describe("a disclosure near a brand", () => {
       10: "Here is the Pomlo Jelly Lip Oil.",
       40: "They sent me this one.",
       71: "Here is the Kelvane Niacinamide 10% Serum.",
+    });
+
+    expect(listSponsoredIds({ captions })).toEqual(["lip-oil"]);
+  });
+
+  it("covers only the nearest brand when the speech is about one item", () => {
+    const captions = createCaptions({
+      10: "Here is the Pomlo Jelly Lip Oil.",
+      13: "This one was gifted.",
+      25: "Here is the Kelvane Niacinamide 10% Serum.",
     });
 
     expect(listSponsoredIds({ captions })).toEqual(["lip-oil"]);
@@ -212,6 +225,9 @@ it.each([
   "Music provided by Tunewell",
   "In collaboration with my friend Noor",
   "She is a gifted artist.",
+  "Today I am working with the Pomlo shade Cherry.",
+  "Noor adores Pomlo and she sent me this.",
+  "(PR) = sent for review",
 ])("finds no disclosure in: %s", (note) => {
   expect(extractFrom(createVideo(note))).toMatchObject({
     isSponsoredVideo: false,

@@ -1,7 +1,8 @@
 import { getNamePrefix, type CatalogIndex } from "../catalog-index.js";
 import type { Passage } from "../text/passages.js";
 import { isConnector, type Span } from "../text/tokens.js";
-import { isBrandSuffix, type BrandMatch } from "./find-brands.js";
+import { isBrandSuffix } from "./brand-index.js";
+import type { BrandMatch } from "./find-brands.js";
 
 /** A position at which a product of `brands` may be named. Empty when the brand is not written there. */
 export interface Anchor extends Span {
@@ -27,6 +28,10 @@ const MAX_TOKENS_AFTER_BRAND = 14;
 const MAX_PREFIX_TOKEN_COUNT = 4;
 /** In a video with so few brands, any line may name one of their products. */
 const MAX_FEATURED_BRAND_COUNT = 3;
+
+export function hasBrandTokens({ start, end }: Anchor): boolean {
+  return start < end;
+}
 
 function listExactBrands(matches: BrandMatch[]): string[] {
   return [...new Set(matches.flatMap((match) => (match.type === "exact" ? match.brands : [])))];

@@ -1,7 +1,7 @@
 import { appendToGroup } from "../collections.js";
 import builtInAliases from "../data/brand-aliases.json" with { type: "json" };
 import brandWords from "../data/brand-words.json" with { type: "json" };
-import { tokenizeText, type Token } from "../text/tokens.js";
+import { isFunctionWord, tokenizeText, type Token } from "../text/tokens.js";
 import { getPhoneticCode } from "../text/word-forms.js";
 import type { BrandAlias } from "../types.js";
 
@@ -23,11 +23,16 @@ export interface BrandIndex {
   keysByPhoneticCode: Map<string, BrandKey[]>;
 }
 
-export const BRAND_SUFFIXES = new Set(brandWords.suffixes);
+const BRAND_SUFFIXES = new Set(brandWords.suffixes);
 const BRAND_PREFIXES = new Set(brandWords.prefixes);
 const COMMON_WORDS = new Set(brandWords.commonWords);
 const CONJUNCTIONS = new Set(["and", "n"]);
 const MAX_INITIALS_LENGTH = 2;
+
+/** Whether creators may drop the word from a brand's name, or add it: "Cosmetics", "Paris". */
+export function isBrandSuffix(token: Token): boolean {
+  return BRAND_SUFFIXES.has(token.folded) || BRAND_SUFFIXES.has(token.word);
+}
 
 /** Returns what a token adds to a key. "&", "and" and "n" are interchangeable, so they add nothing. */
 export function getKeyPart({ folded }: Token): string {
@@ -54,7 +59,11 @@ function listNameForms(name: string): Token[][] {
   }
   if (BRAND_PREFIXES.has(tokens[0]?.folded ?? ""))
     forms.push(...forms.map((form) => form.slice(1)));
-  return forms.filter((form) => getKeyText(form) !== "" && !BRAND_SUFFIXES.has(getKeyText(form)));
+  return forms.filter((form) => {
+    const isMeaningful =
+      form === tokens || !form.every((token) => isFunctionWord(token) || isBrandSuffix(token));
+    return isMeaningful && getKeyText(form) !== "";
+  });
 }
 
 function addKey(index: BrandIndex, text: string, form: Token[], brands: string[]): void {

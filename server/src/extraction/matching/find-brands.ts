@@ -1,8 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import brandWords from "../data/brand-words.json" with { type: "json" };
-import { isClauseStart, isFunctionWord, type Span, type Token } from "../text/tokens.js";
+import { isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import {
-  BRAND_SUFFIXES,
   getFirstLetters,
   getKeyPart,
   getKeyText,
@@ -108,12 +107,12 @@ function matchMisspeltBrand(
   start: number,
 ): BrandMatch | undefined {
   let match: BrandMatch | undefined;
-  for (let end = start + 1; end <= start + MAX_MISSPELT_TOKEN_COUNT; end += 1) {
-    const token = tokens[end - 1];
-    if (!token || isFunctionWord(token)) break;
-    const key = findMisspeltKey(index, tokens.slice(start, end));
-    if (key) match = { start, end, brands: key.brands, type: "misspelt" };
-    if (isClauseStart(tokens, end)) break;
+  const words: Token[] = [];
+  for (const token of tokens.slice(start, start + MAX_MISSPELT_TOKEN_COUNT)) {
+    if (isFunctionWord(token) || (words.length > 0 && token.boundary !== "word")) break;
+    words.push(token);
+    const key = findMisspeltKey(index, words);
+    if (key) match = { start, end: start + words.length, brands: key.brands, type: "misspelt" };
   }
   return match;
 }
@@ -131,8 +130,4 @@ export function findBrands(index: BrandIndex, tokens: Token[]): BrandMatch[] {
     if (match) matches.push(match);
   });
   return matches;
-}
-
-export function isBrandSuffix(token: Token): boolean {
-  return BRAND_SUFFIXES.has(token.folded) || BRAND_SUFFIXES.has(token.word);
 }

@@ -9,7 +9,8 @@ import {
 } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { Alignment } from "./align-names.js";
-import { isBrandSuffix } from "./find-brands.js";
+import { hasBrandTokens } from "./anchors.js";
+import { isBrandSuffix } from "./brand-index.js";
 import { isAccessory, isTypeWord, isVariantWord } from "./product-types.js";
 
 /** The words with which the creator names a product, of which an alignment may explain only some. */
@@ -46,7 +47,7 @@ export function getContentWordsBefore(
 
 function getLeadingWords({ anchor, start }: Alignment): Token[] {
   const brandDistance =
-    anchor.start < anchor.end && start >= anchor.end ? start - anchor.end : Infinity;
+    hasBrandTokens(anchor) && start >= anchor.end ? start - anchor.end : Infinity;
   const maxTokenCount = Math.min(MAX_EXTENSION_TOKEN_COUNT, brandDistance);
   return getContentWordsBefore(anchor.passage.tokens, start, maxTokenCount).filter(
     (token) => !isBrandSuffix(token),

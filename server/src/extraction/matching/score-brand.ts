@@ -1,12 +1,14 @@
 import weights from "../data/score-weights.json" with { type: "json" };
-import { isClauseStart, isFunctionWord } from "../text/tokens.js";
+import { isClauseStart, isFunctionWord, isNumber } from "../text/tokens.js";
 import type { Alignment } from "./align-names.js";
-import type { Anchor } from "./anchors.js";
-import { isBrandSuffix } from "./find-brands.js";
+import { hasBrandTokens, type Anchor } from "./anchors.js";
+import { isBrandSuffix } from "./brand-index.js";
 import type { NameCoverage } from "./name-coverage.js";
 import { getContentWordsBefore, isContentWord, type NounPhrase } from "./noun-phrase.js";
 import { isTypeWord } from "./product-types.js";
+import { isGenericWord } from "./word-weights.js";
 
+const MAX_LABEL_TOKEN_COUNT = 3;
 const ATTRIBUTION_WORDS = new Set(["by", "from", "de", "von"]);
 const INDEFINITE_WORDS = new Set(["a", "an", "any", "some", "your", "every"]);
 
@@ -25,12 +27,23 @@ function isDetachedFromBrand({ anchor, product, end }: Alignment, { gap }: NounP
   );
 }
 
+/** Whether a list item without a catalog brand has another: "Zara: Low Tide", "Low Tide @zara". */
+function hasUnknownBrandLabel({ anchor, start, end }: Alignment): boolean {
+  const { tokens, source } = anchor.passage;
+  if (source === "captions" || hasBrandTokens(anchor)) return false;
+  const label = start <= MAX_LABEL_TOKEN_COUNT ? tokens.slice(0, start) : [];
+  const hasName = label.some((token) => !isGenericWord(token) && !isNumber(token));
+  return hasName || tokens[end]?.type === "handle";
+}
+
 /** Whether the name has another owner: "Zara Low Tide", "Low Tide by Zara" or "a clay mask". */
-function hasOtherOwner({ anchor, start, end }: Alignment, { trailing }: NounPhrase): boolean {
+function hasOtherOwner(alignment: Alignment, { trailing }: NounPhrase): boolean {
+  const { anchor, start, end } = alignment;
   if (anchor.type === "exact" || anchor.type === "misspelt") return false;
   const { tokens } = anchor.passage;
   const firstIndex = anchor.type === "commonWord" ? Math.min(anchor.start, start) : start;
   return (
+    hasUnknownBrandLabel(alignment) ||
     getContentWordsBefore(tokens, firstIndex, 1).length > 0 ||
     INDEFINITE_WORDS.has(tokens[firstIndex - 1]?.folded ?? "") ||
     (end > anchor.start && ATTRIBUTION_WORDS.has(tokens[end + trailing.length]?.folded ?? ""))
@@ -42,9 +55,7 @@ function isInOtherSentence({ anchor, start, end }: Alignment): boolean {
     Math.min(end, anchor.end),
     Math.max(start, anchor.start) + 1,
   );
-  return (
-    anchor.start < anchor.end && separatingTokens.some((token) => token.boundary === "sentence")
-  );
+  return hasBrandTokens(anchor) && separatingTokens.some((token) => token.boundary === "sentence");
 }
 
 /** After a brand and a product, further words usually name the product's shade. */
@@ -59,9 +70,9 @@ function isEverydayPhrase(
   { isComplete }: NameCoverage,
 ): boolean {
   const { tokens, source } = anchor.passage;
-  const hasBrand =
-    anchor.type === "exact" || !tokens.slice(anchor.start, anchor.end).every(isFunctionWord);
-  if (hasBrand || [...phrase.aligned, ...phrase.trailing].some(isTypeWord)) return false;
+
+  if (hasBrandTokens(anchor) || [...phrase.aligned, ...phrase.trailing].some(isTypeWord))
+    return false;
   return (
     source === "captions" ||
     !isClauseStart(tokens, start) ||

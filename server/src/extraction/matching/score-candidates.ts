@@ -12,12 +12,14 @@ import {
   isVariantWord,
 } from "./product-types.js";
 import { scoreBrand } from "./score-brand.js";
-import { getWordWeight, type WordStatistics } from "./word-weights.js";
+import { getWordWeight, isGenericWord, type WordStatistics } from "./word-weights.js";
 
 export interface Candidate {
   alignment: Alignment;
   /** The log-odds that the text names the alignment's product. */
   score: number;
+  /** Whether the text has every required term of the name. */
+  isComplete: boolean;
 }
 
 const NAME_POSITIONS = ["leading", "inner", "trailing"] as const;
@@ -60,13 +62,15 @@ function scoreUnexplainedWords(
     if (words.length === 0 || (position === "trailing" && !isNameEndKnown)) continue;
     score +=
       weights.unexplained[position] * sumBy(words, (token) => getWordWeight(statistics, token));
-    if (coverage.missing[position].length > 0) score += weights.substitution[position];
+    const missingCount = coverage.missing[position].length;
+    // Everyday words in place of a longer run of terms are a paraphrase.
+    const isParaphrase =
+      coverage.hasPrefix && missingCount > words.length && words.every(isGenericWord);
+    if (missingCount > 0) score += weights.substitution[isParaphrase ? "paraphrase" : position];
     if (words.some(isVariantWord))
-      score += product.isFragrance
-        ? weights.unexplained.fragranceVariant
-        : weights.unexplained.variant;
-    // A fragrance has no shades, so an extra word may name another fragrance.
-    else if (product.isFragrance) score += weights.unexplained.fragrance;
+      score += weights.unexplained[product.isFragrance ? "fragranceVariant" : "variant"];
+    // A fragrance has no shades, so any extra word may name another fragrance.
+    if (product.isFragrance) score += weights.unexplained.fragrance;
   }
   return score;
 }
@@ -77,8 +81,13 @@ function scoreType({ product }: Alignment, phrase: NounPhrase, coverage: NameCov
   const form = compareForms(statedType, product.type);
   // "Cloud Paint blush" adds a type to a name. "Cloud blush" puts a type in place of part of it.
   const addsType = [kind, form].includes("unlisted") && ![kind, form].includes("same");
-  const substitutionScore = addsType && !coverage.isComplete ? weights.substitution.type : 0;
-  return weights.kind[kind] + weights.form[form] + substitutionScore;
+
+  let score = weights.kind[kind] + weights.form[form];
+  if (addsType && !coverage.isComplete) score += weights.substitution.type;
+  // "Soft Skin Foundation" is less likely to mean the Soft Skin Foundation Stick.
+  if (kind === "same" && form === "unstated" && product.type.forms.length > 0)
+    score += weights.name.omittedForm;
+  return score;
 }
 
 export function scoreCandidates(alignments: Alignment[], statistics: WordStatistics): Candidate[] {
@@ -90,6 +99,6 @@ export function scoreCandidates(alignments: Alignment[], statistics: WordStatist
       scoreUnexplainedWords(alignment, phrase, coverage, statistics) +
       scoreType(alignment, phrase, coverage) +
       scoreBrand(alignment, phrase, coverage);
-    return { alignment, score };
+    return { alignment, score, isComplete: coverage.isComplete };
   });
 }

@@ -9,7 +9,7 @@ export interface WordStatistics {
   brandCountsByStem: Map<string, number>;
 }
 
-const MAX_GENERIC_WEIGHT = 0.3;
+const MAX_GENERIC_WEIGHT = 0.35;
 /** A smaller catalog is weighted as if it had this many brands; its own counts mean little. */
 const MIN_BRAND_COUNT = 600;
 const DESCRIPTORS = createWordSet(words.descriptors);
@@ -24,12 +24,15 @@ export function computeWordStatistics(nameTokensByBrand: Token[][]): WordStatist
   return { brandCount: Math.max(nameTokensByBrand.length, MIN_BRAND_COUNT), brandCountsByStem };
 }
 
+export function isGenericWord(token: Token): boolean {
+  return isTypeWord(token) || DESCRIPTORS.has(token.word) || isFunctionWord(token);
+}
+
 /** Returns how well a word identifies a product, from 0 (every brand uses it) to 1 (one does). */
 export function getWordWeight(
   { brandCount, brandCountsByStem }: WordStatistics,
   token: Token,
 ): number {
   const rarity = 1 - Math.log(brandCountsByStem.get(token.stem) ?? 1) / Math.log(brandCount + 1);
-  const isGeneric = isTypeWord(token) || DESCRIPTORS.has(token.word) || isFunctionWord(token);
-  return isGeneric ? Math.min(rarity, MAX_GENERIC_WEIGHT) : rarity;
+  return isGenericWord(token) ? Math.min(rarity, MAX_GENERIC_WEIGHT) : rarity;
 }

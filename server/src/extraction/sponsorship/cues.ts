@@ -2,7 +2,15 @@ import disclosureWords from "../data/disclosure-words.json" with { type: "json" 
 import disclosures from "../data/disclosures.json" with { type: "json" };
 import { getSpanText, getSpanTokens, type Passage } from "../text/passages.js";
 import { buildPhraseIndex, findPhrases, type PhraseIndex } from "../text/phrases.js";
-import { expandToSentence, getClauseBefore, isClauseStart, type Span } from "../text/tokens.js";
+import {
+  expandToSentence,
+  getClauseBefore,
+  hasWord,
+  isClauseStart,
+  isFunctionWord,
+  type Span,
+  type Token,
+} from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 
 const COMPENSATIONS = ["paid", "gifted"] as const;
@@ -34,11 +42,14 @@ export interface Cue extends Span, CueType {
 
 // Automatic captions have no punctuation, so a sentence there is a few words each way.
 const MAX_SENTENCE_TOKEN_COUNTS = { title: 25, description: 25, captions: 8 };
-const MAX_NEGATION_TOKEN_DISTANCES = { title: 10, description: 10, captions: 4 };
 /** E.g. "pomlopartner", "sponsoredbypomlo" or "giftedbypomlo". */
 const SPONSOR_HASHTAG_PATTERN = /^(?:(?:sponsored|gifted)by(.+)|(.+)(?:partner|ambassador))$/;
 const NEGATIONS = createWordSet(disclosureWords.negations);
 const NEGATION_TERMINATORS = createWordSet(disclosureWords.negationTerminators);
+const NEGATED_WORDS = createWordSet([
+  ...disclosureWords.negatedWords,
+  ...disclosureWords.generalSubjects,
+]);
 const DISJUNCTIONS = new Set(["or", "nor"]);
 
 function indexCuePhrases(syntaxes: Syntax[]): PhraseIndex<CueType> {
@@ -56,18 +67,24 @@ const NAMING_PHRASES = indexCuePhrases([
 ]);
 const UNNAMED_PHRASES = indexCuePhrases(["unnamed", "label"]);
 
+/** Whether a negation reaches past the token, as it does in "not in any way sponsored". */
+function carriesNegation(token: Token): boolean {
+  return (
+    !NEGATION_TERMINATORS.has(token.word) &&
+    (isFunctionWord(token) || NEGATED_WORDS.has(token.word))
+  );
+}
+
 /** "Not sponsored or gifted" negates both words; "not sponsored just gifted" only the first. */
-function isNegated({ passage, sentence, start }: Cue): boolean {
-  const { tokens, source } = passage;
-  const maxDistance = tokens[start]?.type === "hashtag" ? 2 : MAX_NEGATION_TOKEN_DISTANCES[source];
-  const isListItem = DISJUNCTIONS.has(tokens[start - 1]?.word ?? "");
-  const preceding = isListItem
-    ? getSpanTokens(passage, { start: sentence.start, end: start })
-    : getClauseBefore(tokens, start, maxDistance);
-  const terminatorIndex = isListItem
-    ? -1
-    : preceding.findLastIndex((token) => NEGATION_TERMINATORS.has(token.word));
-  return preceding.findLastIndex((token) => NEGATIONS.has(token.word)) > terminatorIndex;
+export function isNegated({ passage, sentence, start }: Cue): boolean {
+  const { tokens } = passage;
+  if (DISJUNCTIONS.has(tokens[start - 1]?.word ?? "")) {
+    return hasWord(getSpanTokens(passage, { start: sentence.start, end: start }), NEGATIONS);
+  }
+  const nearestToken = getClauseBefore(tokens, start, start - sentence.start).findLast((token) => {
+    return NEGATIONS.has(token.word) || !carriesNegation(token);
+  });
+  return NEGATIONS.has(nearestToken?.word ?? "");
 }
 
 /** Whether a label is a hashtag, is set off by punctuation, or is a capital "AD" in a title. */

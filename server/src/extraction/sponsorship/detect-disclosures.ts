@@ -5,7 +5,7 @@ import { formatExcerpt } from "../text/excerpts.js";
 import { getSpanText, type Passage } from "../text/passages.js";
 import type { Span } from "../text/tokens.js";
 import type { Sponsorship } from "../types.js";
-import { findCues, type Cue } from "./cues.js";
+import { findCues, isNegated, type Cue } from "./cues.js";
 import { findDefinedMarker, listLineMarkers } from "./footnotes.js";
 import { findNearbyBrands, locateBrands, type BrandLocations } from "./nearby-brands.js";
 import { findSponsor, type Sponsor } from "./sponsors.js";
@@ -61,7 +61,10 @@ function requiresBrand({ syntax }: Cue): boolean {
 function findScope(cue: Cue, sponsor: Sponsor, facts: VideoFacts): Scope | null {
   switch (sponsor.type) {
     case "brand":
-      return { type: "brands", brands: sponsor.brands };
+      // A negation may also come before the name: "I wish Pomlo sponsored this video".
+      return isNegated({ ...cue, start: sponsor.start })
+        ? null
+        : { type: "brands", brands: sponsor.brands };
     case "person":
       return null;
     case "unrelated":
@@ -124,7 +127,7 @@ export function detectDisclosures(
   const disclosures = passages.flatMap(findCues).flatMap((cue) => {
     const sponsor = findSponsor(index, cue);
     // The "#ad" in the title of another video says nothing about this one.
-    if (cue.passage.isOtherVideoTitle && cue.syntax === "label") return [];
+    if (cue.passage.isOtherVideoTitle && sponsor.type === "unnamed") return [];
     const scope = findScope(cue, sponsor, facts);
     return scope ? [createDisclosure(cue, sponsor, scope)] : [];
   });

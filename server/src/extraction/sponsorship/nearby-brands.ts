@@ -1,12 +1,14 @@
 import type { BrandMatchesByPassage } from "../matching/anchors.js";
 import type { ProductMatch } from "../matching/find-products.js";
-import type { Passage } from "../text/passages.js";
+import { getSpanTokens, type Passage } from "../text/passages.js";
+import { hasWord } from "../text/tokens.js";
 import type { Cue } from "./cues.js";
 
 /** The brands named on each written line, and in each second of the captions. */
 export type BrandLocations = Map<Passage | number, Set<string>>;
 
 const MAX_DISCLOSURE_DISTANCE_SEC = 30;
+const PLURAL_WORDS = new Set(["all", "both", "everything", "these", "those"]);
 
 function getLocation(passage: Passage, tokenIndex: number): Passage | number {
   return passage.source === "captions" ? (passage.timestampsSec[tokenIndex] ?? 0) : passage;
@@ -32,17 +34,22 @@ export function locateBrands(
   return locations;
 }
 
-/** Returns the brands on the cue's line, or within 30 seconds of it in the captions. */
+/**
+ * Returns the brands on the cue's line, or within 30 seconds of it in the captions. Speech about
+ * one item ("they sent me this") covers only the nearest of those.
+ */
 export function findNearbyBrands(locations: BrandLocations, cue: Cue): string[] {
   const location = getLocation(cue.passage, cue.start);
-  if (typeof location !== "number") return [...(locations.get(location) ?? [])];
-  const brands = new Set<string>();
-  for (
-    let offsetSec = -MAX_DISCLOSURE_DISTANCE_SEC;
-    offsetSec <= MAX_DISCLOSURE_DISTANCE_SEC;
-    offsetSec += 1
-  ) {
-    locations.get(location + offsetSec)?.forEach((brand) => brands.add(brand));
+  const listBrands = (key: Passage | number): string[] => [...(locations.get(key) ?? [])];
+  if (typeof location !== "number") return listBrands(location);
+
+  const isSingleItem =
+    cue.compensation === "gifted" &&
+    !hasWord(getSpanTokens(cue.passage, cue.sentence), PLURAL_WORDS);
+  const brands: string[] = [];
+  for (let distanceSec = 0; distanceSec <= MAX_DISCLOSURE_DISTANCE_SEC; distanceSec += 1) {
+    brands.push(...listBrands(location - distanceSec), ...listBrands(location + distanceSec));
+    if (isSingleItem && brands.length > 0) break;
   }
-  return [...brands];
+  return brands;
 }

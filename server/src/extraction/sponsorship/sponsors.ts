@@ -1,6 +1,6 @@
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
-import type { BrandIndex } from "../matching/brand-index.js";
-import { findBrands, findTagKey, isBrandSuffix } from "../matching/find-brands.js";
+import { isBrandSuffix, type BrandIndex } from "../matching/brand-index.js";
+import { findBrands, findTagKey } from "../matching/find-brands.js";
 import { followsConjunction, getSpanTokens } from "../text/passages.js";
 import { hasWord, isClauseStart, isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
@@ -20,6 +20,8 @@ interface Name extends Span {
 
 const MAX_SPONSOR_TOKEN_DISTANCE = 8;
 const MAX_GRATITUDE_TOKEN_DISTANCE = 5;
+const COMPANY_PREPOSITIONS = new Set(["at", "from"]);
+const DETERMINERS = new Set(["my", "the", "this"]);
 const FILLER_WORDS = createWordSet(disclosureWords.fillerWords);
 const PERSONAL_SOURCES = createWordSet(disclosureWords.personalSources);
 const GENERIC_SPONSORS = createWordSet(disclosureWords.genericSponsors);
@@ -91,16 +93,22 @@ function selectJoinedNames({ passage }: Cue, nearest: Name, names: Name[]): Name
     : [nearest];
 }
 
-function classifyOtherSponsor(cue: Cue, span: Span, nearest: Name | undefined): Sponsor["type"] {
-  const isBefore = span.start < cue.start;
-  const readSpan = isBefore
-    ? { start: nearest?.start ?? span.start, end: span.end }
-    : { start: span.start, end: nearest?.end ?? span.end };
+function classifySponsor(cue: Cue, span: Span, nearest: Name | undefined): Sponsor["type"] {
+  const readSpan =
+    span.start < cue.start
+      ? { start: nearest?.start ?? span.start, end: span.end }
+      : { start: span.start, end: nearest?.end ?? span.end };
   const tokens = getSpanTokens(cue.passage, readSpan);
-  if (hasWord(tokens, GENERIC_SPONSORS)) return "generic";
   // "Our friends at Sitewright" are a company.
-  if (hasWord(tokens, PERSONAL_SOURCES) && !tokens.some(({ word }) => word === "at"))
-    return "person";
+  if (hasWord(tokens, PERSONAL_SOURCES) && !hasWord(tokens, COMPANY_PREPOSITIONS)) return "person";
+  if (nearest && nearest.brands.length > 0) {
+    // "Working with the Pomlo blush" is about a product.
+    const isProduct =
+      cue.syntax === "brandAfter" &&
+      DETERMINERS.has(cue.passage.tokens[nearest.start - 1]?.word ?? "");
+    return isProduct && cue.compensation === "paid" ? "unnamed" : "brand";
+  }
+  if (hasWord(tokens, GENERIC_SPONSORS)) return "generic";
   return nearest ? "unrelated" : "unnamed";
 }
 
@@ -114,9 +122,9 @@ export function findSponsor(index: BrandIndex, cue: Cue): Sponsor {
   const span = getSearchSpan(cue);
   const names = skipBrandQualifiers(cue, listNames(index, cue, span));
   const [nearest] = names;
-  if (!nearest || nearest.brands.length === 0) {
-    return { ...cueSpan, type: classifyOtherSponsor(cue, span, nearest), brands: [] };
-  }
+  const type = classifySponsor(cue, span, nearest);
+  if (!nearest || type !== "brand") return { ...cueSpan, type, brands: [] };
+
   const sponsors = selectJoinedNames(cue, nearest, names);
   const brands = sponsors.flatMap((name) => name.brands);
   return { ...joinSpans(cue, sponsors.at(-1) ?? nearest), type: "brand", brands };

@@ -1,7 +1,7 @@
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import { isTypeWord } from "../matching/product-types.js";
 import { OMISSION_MARK } from "../text/links.js";
-import { getSeparator, getSpanTokens } from "../text/passages.js";
+import { getSeparator, getSpanText, getSpanTokens } from "../text/passages.js";
 import { getClauseBefore, hasWord, isFunctionWord } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { Cue } from "./cues.js";
@@ -9,11 +9,8 @@ import type { Cue } from "./cues.js";
 const CONDITIONS = createWordSet(disclosureWords.conditions);
 const ENQUIRIES = createWordSet(disclosureWords.enquiries);
 const AFFILIATE_WORDS = createWordSet(disclosureWords.affiliateWords);
-const NON_STATEMENT_WORDS = createWordSet([
-  ...disclosureWords.enquiries,
-  ...disclosureWords.legendWords,
-  ...disclosureWords.personalOccasions,
-]);
+const LEGEND_WORDS = createWordSet(disclosureWords.legendWords);
+const PERSONAL_OCCASIONS = createWordSet(disclosureWords.personalOccasions);
 const GENERAL_SUBJECTS = createWordSet(disclosureWords.generalSubjects);
 const PARTIAL_QUANTIFIERS = createWordSet(disclosureWords.partialQuantifiers);
 const UNIVERSAL_QUANTIFIERS = createWordSet(["all", "everything"]);
@@ -35,10 +32,14 @@ function isDisclosureLabel({ passage, sentence, compensation }: Cue): boolean {
 /** Whether the cue states a fact about this video, and not a policy, an offer or a question. */
 export function isStatement(cue: Cue): boolean {
   if (isHashtag(cue)) return true;
-  if (cue.syntax === "label") return isDisclosureLabel(cue);
   const { passage, sentence, start, end } = cue;
+  const tokens = getSpanTokens(passage, sentence);
+  const isLegend = hasWord(tokens, LEGEND_WORDS) || getSpanText(passage, sentence).includes("=");
+  if (isLegend && passage.source === "description") return false;
+  if (cue.syntax === "label") return isDisclosureLabel(cue);
   return (
-    !hasWord(getSpanTokens(passage, sentence), NON_STATEMENT_WORDS) &&
+    !hasWord(tokens, ENQUIRIES) &&
+    !hasWord(tokens, PERSONAL_OCCASIONS) &&
     !hasWord(getSpanTokens(passage, { start: sentence.start, end }), CONDITIONS) &&
     passage.tokens[start - 1]?.word !== "for" &&
     !getSeparator(passage, sentence.end).startsWith("?")
