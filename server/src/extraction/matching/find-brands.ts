@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
 import brandWords from "../data/brand-words.json" with { type: "json" };
-import { isFunctionWord, type Span, type Token } from "../text/tokens.js";
+import { isClauseStart, isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import {
   getFirstLetters,
   getKeyPart,

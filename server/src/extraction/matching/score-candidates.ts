@@ -1,6 +1,6 @@
 import { sumBy } from "../collections.js";
 import weights from "../data/score-weights.json" with { type: "json" };
-import { isFunctionWord, isNumber, type Token } from "../text/tokens.js";
+import { isFunctionWord, isNumber } from "../text/tokens.js";
 import type { Alignment } from "./align-names.js";
 import { measureNameCoverage, type NameCoverage } from "./name-coverage.js";
 import { findNounPhrase, type NounPhrase } from "./noun-phrase.js";

@@ -10,7 +10,7 @@ interface Phrase<Value> {
 /** Phrases by first word, longest first. */
 export type PhraseIndex<Value> = Map<string, Phrase<Value>[]>;
 
-export interface PhraseMatch<Value> extends Span {
+interface PhraseMatch<Value> extends Span {
   value: Value;
 }
 
