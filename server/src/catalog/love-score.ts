@@ -5,7 +5,7 @@ const TRENDING_WINDOW_MS = 30 * MS_PER_DAY;
 const HALF_LIFE_MS = 30 * MS_PER_DAY;
 
 /** A product's visible mentions within the trending window. */
-export interface ScoreInput {
+interface ScoreInput {
   organicCreatorCount: number;
   mentionCount: number;
   sponsoredMentionCount: number;

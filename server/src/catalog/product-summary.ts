@@ -52,7 +52,6 @@ export function toProductSummary(
   const preview = toProductPreview(row.preview, now);
   const avatarUrls = allTime?.creatorAvatarUrls.slice(0, creatorCount) ?? [];
   return {
-    ...preview,
     loveScore: recent ? computeLoveScore(recent, now) : 0,
     creatorCount,
     mentionCount,
@@ -61,5 +60,7 @@ export function toProductSummary(
     lastMentionAt: allTime?.lastMentionAt ?? null,
     priceDropPercent: preview.priceStatus === "current" ? row.priceDropPercent : 0,
     creatorAvatarUrls: avatarUrls.filter((url) => url !== null),
+    // V8 is several times slower at adding properties after a leading spread.
+    ...preview,
   };
 }

@@ -44,7 +44,7 @@ async function refreshProductStats(db: Queryable): Promise<void> {
       creatorCount: count(),
       ...creatorProductTotals,
       lastMentionAt: max(lastMentionAt),
-      creatorAvatarUrls: sql`(${avatarUrls})[1:${MAX_AVATAR_COUNT}]`,
+      creatorAvatarUrls: sql`to_jsonb((${avatarUrls})[1:${MAX_AVATAR_COUNT}])`,
     })
     .from(creatorProductStats)
     .innerJoin(creators, eq(creators.id, creatorId))

@@ -6,7 +6,7 @@ import { dateTimeSchema, decimalSchema } from "../http/schemas.js";
 
 export const categorySchema = z.enum(CATEGORIES).meta({ id: "Category" });
 
-export const productPreviewSchema = z
+const productPreviewSchema = z
   .object({
     id: z.string(),
     brand: z.string(),

@@ -17,7 +17,7 @@ type KeyColumn = PgColumn & { columnType: keyof typeof VALUE_SCHEMA_BY_COLUMN_TY
 type SortKey = Record<string, unknown>;
 
 /** The descending order of a paged list. */
-export interface Keyset {
+interface Keyset {
   /** The query selects these as `sortKey`. */
   columns: Record<string, KeyColumn>;
   order: SQL[];

@@ -11,8 +11,11 @@ const MAX_ENTRY_COUNT = 1000;
 export function cacheResponses<Query extends object, Body>(
   loadBody: (query: Query) => Promise<Body>,
   { ttlMs, clock }: { ttlMs: number; clock: Clock },
-): (query: Query) => Promise<Body | SerializedBody<Body>> {
-  if (ttlMs === 0) return loadBody;
+): (query: Query) => Promise<SerializedBody<Body>> {
+  async function loadSerializedBody(query: Query): Promise<SerializedBody<Body>> {
+    return new SerializedBody(await loadBody(query));
+  }
+  if (ttlMs === 0) return loadSerializedBody;
 
   const cache = new LRUCache<string, SerializedBody<Body>, { query: Query }>({
     max: MAX_ENTRY_COUNT,
@@ -21,9 +24,7 @@ export function cacheResponses<Query extends object, Body>(
     perf: { now: () => clock.now().getTime() },
     // Evicting an entry that is still loading must not fail the requests that wait for it.
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _staleBody, { context }) => {
-      return new SerializedBody(await loadBody(context.query));
-    },
+    fetchMethod: (_key, _staleBody, { context }) => loadSerializedBody(context.query),
   });
   return (query) => cache.forceFetch(JSON.stringify(query), { context: { query } });
 }

@@ -3,9 +3,9 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
-  text,
   uuid,
 } from "drizzle-orm/pg-core";
 import { timestamptz } from "../columns.js";
@@ -44,7 +44,7 @@ export const productStats = pgTable("product_stats", {
   sponsoredMentionCount: integer().notNull(),
   lastMentionAt: timestamptz().notNull(),
   /** Of the creators with the newest mentions, newest first. Null for one without an avatar. */
-  creatorAvatarUrls: text().array().$type<(string | null)[]>().notNull(),
+  creatorAvatarUrls: jsonb().$type<(string | null)[]>().notNull(),
 });
 
 export const creatorStats = pgTable(
