@@ -1,12 +1,15 @@
-import { and, eq, gt, isNotNull, sql } from "drizzle-orm";
-import { groupBy, isEqual } from "es-toolkit";
+import { and, eq, gt, isNull, lt, or, sql } from "drizzle-orm";
+import { union } from "drizzle-orm/pg-core";
+import { chunk, groupBy, isEqual } from "es-toolkit";
 import { v7 as createUuid } from "uuid";
 import type { Queryable } from "../db/client.js";
 import { offers, pricePoints } from "../db/schema/offers.js";
 import { products } from "../db/schema/products.js";
 import { insertRows, isAnyOf, preferIndexScans, toBatchRelation } from "../products/bulk-rows.js";
 import { lockCatalog } from "../products/catalog-lock.js";
+import { subtractMilliseconds } from "../time.js";
 import { computePriceDropPercent, getWindowStart, PRICE_DROP_DAY_COUNT } from "./daily-prices.js";
+import { MAX_OFFER_AGE_MS } from "./freshness.js";
 import { listPricePoints, type PricePoint } from "./history.js";
 import { computeLowestPrice, isCurrentOffer, type OfferRow } from "./lowest-price.js";
 import type { PriceBasis } from "./price-basis.js";
@@ -123,22 +126,38 @@ export async function saveProductPrices(
     .where(eq(products.id, sql`batch."id"`));
 }
 
-/** Applies the passing of time: offers become outdated, and old prices leave the 30-day window. */
-export async function refreshProductPrices(db: Queryable, now: Date): Promise<void> {
-  let lastId: string | undefined;
-  do {
-    const rows = await db
+/** Lists the products that have a price drop, or a current price from an offer that is now outdated. */
+async function listExpiringProductIds(db: Queryable, now: Date): Promise<string[]> {
+  const oldestCheckTime = subtractMilliseconds(now, MAX_OFFER_AGE_MS);
+  const hasExpiredPrice = and(
+    eq(products.priceStatus, "current"),
+    lt(products.priceCheckedAt, oldestCheckTime),
+  );
+  const isPointOfOffer = and(
+    eq(pricePoints.productId, offers.productId),
+    eq(pricePoints.retailer, offers.retailer),
+  );
+  const rows = await union(
+    db
       .select({ id: products.id })
       .from(products)
-      .where(and(isNotNull(products.currency), lastId ? gt(products.id, lastId) : undefined))
-      .orderBy(products.id)
-      .limit(REFRESH_BATCH_SIZE);
-    const productIds = rows.map((row) => row.id);
+      .where(or(hasExpiredPrice, gt(products.priceDropPercent, 0))),
+    db
+      .select({ id: offers.productId })
+      .from(offers)
+      .innerJoin(pricePoints, isPointOfOffer)
+      .where(and(isNull(pricePoints.endedAt), lt(offers.checkedAt, oldestCheckTime))),
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Applies the passing of time: offers become outdated, and old prices leave the 30-day window. */
+export async function refreshProductPrices(db: Queryable, now: Date): Promise<void> {
+  for (const productIds of chunk(await listExpiringProductIds(db, now), REFRESH_BATCH_SIZE)) {
     await db.transaction(async (transaction) => {
       await lockCatalog(transaction);
       await preferIndexScans(transaction);
       await saveProductPrices(transaction, await loadProductOffers(transaction, productIds), now);
     });
-    lastId = productIds[REFRESH_BATCH_SIZE - 1];
-  } while (lastId);
+  }
 }
