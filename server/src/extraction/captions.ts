@@ -1,9 +1,8 @@
 import { ReadableStream } from "node:stream/web";
 import { parseTextStream, tokenizeVTTCue } from "media-captions";
-import { collapseWhitespace } from "./text/excerpts.js";
+import { collapseWhitespace, LINE_BREAK_PATTERN } from "./text/excerpts.js";
 import type { CaptionCue } from "./types.js";
 
-const LINE_BREAK_PATTERN = /\r\n?|\n/;
 /** E.g. "<c>", "</font>", "<00:00:01.500>" or "{\an8}", but not "<3". */
 const TAG_PATTERN = /<(?:\/?[a-z]|\d+:)[^<>]*>|\{\\[^{}]*\}/gi;
 const CUE_NUMBER_PATTERN = /^\d+$/;

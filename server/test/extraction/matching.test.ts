@@ -56,6 +56,13 @@ describe("in a description", () => {
     expect(listVisibleIds({ description })).toEqual(["conditioner", "shampoo"]);
   });
 
+  it("finds a linked product after a list of other videos", () => {
+    const description =
+      "MORE VIDEOS\nMy haul https://youtu.be/abc\n\nPomlo Jelly Lip Oil https://shop.example/a";
+
+    expect(listVisibleIds({ description })).toEqual(["lip-oil"]);
+  });
+
   it("takes the brand from the title", () => {
     const video = {
       title: "A full face of Pomlo",
@@ -107,4 +114,12 @@ it("finds nothing in an empty catalog", () => {
   const index = buildCatalogIndex([], []);
 
   expect(extractFrom({ description: "Pomlo Jelly Lip Oil" }, index).mentions).toEqual([]);
+});
+
+it.each(["a", "a.", "*", "[", "1:", "and "])("finds a product before a long run of %j", (unit) => {
+  const text = `Pomlo Jelly Lip Oil. ${unit.repeat(20_000)}`;
+
+  expect(listVisibleIds({ description: text, captions: createCaptions({ 5: text }) })).toEqual([
+    "lip-oil",
+  ]);
 });

@@ -2,8 +2,9 @@ import type { CatalogIndex } from "../catalog-index.js";
 import { getSpanTokens } from "../text/passages.js";
 import { isConnector, isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import type { Anchor } from "./anchors.js";
-import { findCandidateProducts, resolveStems } from "./brand-vocabulary.js";
+import { findCandidateProducts, type BrandVocabulary } from "./brand-vocabulary.js";
 import type { IndexedProduct, NameTerm } from "./product-names.js";
+import { resolveStems } from "./resolve-stems.js";
 
 /** A run of tokens that spell part or all of a product's name. */
 export interface Alignment extends Span {
@@ -77,14 +78,22 @@ function canExtend(
   return gap.length === 0 && terms.some((term) => term === nextTerm);
 }
 
-/** One common word out of a longer name identifies nothing, and hashtags are search keywords. */
-function isWorthScoring(alignment: Alignment): boolean {
-  const { anchor, product, matchedTerms } = alignment;
-  const isSpecific =
+/** One common word out of a longer name identifies nothing. */
+function isSpecific({ terms }: IndexedProduct, matchedTerms: NameTerm[]): boolean {
+  return (
     matchedTerms.length > 1 ||
     matchedTerms.some((term) => term.weight >= MIN_SINGLE_TERM_WEIGHT) ||
-    product.terms.every((term) => term.isOptional || matchedTerms.includes(term));
-  return isSpecific && getSpanTokens(anchor.passage, alignment).some(({ type }) => type === "word");
+    terms.every((term) => term.isOptional || matchedTerms.includes(term))
+  );
+}
+
+/** Hashtags alone are search keywords, not a mention. */
+function isWorthScoring(alignment: Alignment): boolean {
+  const { anchor, product, matchedTerms } = alignment;
+  return (
+    isSpecific(product, matchedTerms) &&
+    getSpanTokens(anchor.passage, alignment).some(({ type }) => type === "word")
+  );
 }
 
 function alignProduct(
@@ -118,12 +127,24 @@ function alignProduct(
   return alignments.filter(isWorthScoring);
 }
 
+/** A doubtful brand needs one of its own words close by. */
+function isPromising(
+  { passage, type, start, end }: Anchor,
+  { productsByStem }: BrandVocabulary,
+): boolean {
+  if (type === "exact") return true;
+  const nearbySpan = { start: start - MAX_GAP_TOKEN_COUNT, end: end + MAX_GAP_TOKEN_COUNT };
+  return getSpanTokens(passage, nearbySpan).some(
+    (token) => productsByStem.has(token.stem) && !isFunctionWord(token),
+  );
+}
+
 /** Aligns the text around `anchor` with the name of each product that shares a word with it. */
 export function alignNames(index: CatalogIndex, anchor: Anchor): Alignment[] {
   const tokens = getSpanTokens(anchor.passage, anchor.window);
   return anchor.brands.flatMap((brand) => {
     const vocabulary = index.vocabulariesByBrand.get(brand);
-    if (!vocabulary) return [];
+    if (!vocabulary || !isPromising(anchor, vocabulary)) return [];
     const stemsByToken = resolveStems(vocabulary, index.statistics, tokens);
     const knownTokens = tokens
       .map((token, offset) => ({
@@ -133,9 +154,14 @@ export function alignNames(index: CatalogIndex, anchor: Anchor): Alignment[] {
       }))
       .filter((known) => known.index < anchor.start || known.index >= anchor.end)
       .filter(({ stems }) => stems.some((stem) => vocabulary.productsByStem.has(stem)));
-    const stems = knownTokens.flatMap((known) => known.stems);
-    return findCandidateProducts(vocabulary, stems).flatMap((product) =>
-      alignProduct(anchor, product, knownTokens),
-    );
+    const stems = new Set(knownTokens.flatMap((known) => known.stems));
+    return findCandidateProducts(vocabulary, stems)
+      .filter((product) =>
+        isSpecific(
+          product,
+          product.terms.filter((term) => stems.has(term.stem)),
+        ),
+      )
+      .flatMap((product) => alignProduct(anchor, product, knownTokens));
   });
 }

@@ -25,6 +25,8 @@ export type BrandMatchesByPassage = Map<Passage, BrandMatch[]>;
 
 const MAX_TOKENS_BEFORE_BRAND = 10;
 const MAX_TOKENS_AFTER_BRAND = 14;
+/** Bounds the work on text that is nothing but product names. */
+const MAX_ANCHOR_COUNT = 5000;
 const MAX_PREFIX_TOKEN_COUNT = 4;
 /** In a video with so few brands, any line may name one of their products. */
 const MAX_FEATURED_BRAND_COUNT = 3;
@@ -49,7 +51,14 @@ function anchorBrandMatches(passage: Passage, matches: BrandMatch[]): Anchor[] {
       start: Math.max(match.start - MAX_TOKENS_BEFORE_BRAND, previousEnd),
       end: Math.min(match.end + MAX_TOKENS_AFTER_BRAND, nextStart),
     };
-    return { ...match, passage, window };
+    return {
+      start: match.start,
+      end: match.end,
+      brands: match.brands,
+      type: match.type,
+      passage,
+      window,
+    };
   });
 }
 
@@ -82,7 +91,8 @@ function anchorNamePrefixes(
       .slice(start + 1, start + MAX_PREFIX_TOKEN_COUNT)
       .find((other) => !isConnector(other));
     if (!next) return;
-    const brands = index.brandsByNamePrefix.get(getNamePrefix([token, next])) ?? [];
+    const brands = index.brandsByNamePrefix.get(getNamePrefix([token, next]));
+    if (!brands) return;
     const namedBrands = brands.filter((brand) => videoBrands.has(brand));
     if (namedBrands.length > MAX_FEATURED_BRAND_COUNT) return;
     if (namedBrands.length > 0)
@@ -130,7 +140,7 @@ export function findAnchors(index: CatalogIndex, brandMatches: BrandMatchesByPas
       createEmptyAnchor(passage, 0, featuredBrands, "featured"),
     ];
   });
-  return [...anchors, ...anchorHeadingBrands(brandMatches)].filter(
-    ({ passage }) => !passage.isOtherVideoTitle,
-  );
+  return [...anchorHeadingBrands(brandMatches), ...anchors]
+    .filter(({ brands, passage }) => brands.length > 0 && !passage.isOtherVideoTitle)
+    .slice(0, MAX_ANCHOR_COUNT);
 }

@@ -2,7 +2,6 @@ import { appendToGroup } from "../collections.js";
 import builtInAliases from "../data/brand-aliases.json" with { type: "json" };
 import brandWords from "../data/brand-words.json" with { type: "json" };
 import { isFunctionWord, tokenizeText, type Token } from "../text/tokens.js";
-import { getPhoneticCode } from "../text/word-forms.js";
 import type { BrandAlias } from "../types.js";
 
 /** One way to write a brand, without spaces: "urbandecay" or "ud". */
@@ -16,8 +15,8 @@ export interface BrandKey {
 
 export interface BrandIndex {
   keys: Map<string, BrandKey>;
-  /** Every prefix of every key, so that a scan stops at the first word that leads nowhere. */
-  keyPrefixes: Set<string>;
+  /** The prefixes of every key and phonetic code, so that a scan can stop early. */
+  prefixes: Set<string>;
   // The next two maps propose candidates for a misspelt or misheard brand.
   keysByFirstLetters: Map<string, BrandKey[]>;
   keysByPhoneticCode: Map<string, BrandKey[]>;
@@ -44,7 +43,7 @@ export function getKeyText(tokens: Token[]): string {
 }
 
 export function getKeyPhoneticCode(tokens: Token[]): string {
-  return tokens.reduce((code, token) => code + getPhoneticCode(getKeyPart(token)), "");
+  return tokens.reduce((code, token) => code + token.phoneticCode, "");
 }
 
 /** Lists a name and its short forms: "Rare Beauty by Selena Gomez", "Rare Beauty" and "Rare". */
@@ -75,14 +74,16 @@ function addKey(index: BrandIndex, text: string, form: Token[], brands: string[]
   const isCommonWord = COMMON_WORDS.has(text) || text.length <= MAX_INITIALS_LENGTH;
   const key = { text, brands, isCommonWord };
   index.keys.set(text, key);
-  for (let length = 1; length <= text.length; length += 1)
-    index.keyPrefixes.add(text.slice(0, length));
+  const phoneticCode = getKeyPhoneticCode(form);
+  for (let length = 1; length <= text.length; length += 1) {
+    index.prefixes.add(text.slice(0, length)).add(phoneticCode.slice(0, length));
+  }
   appendToGroup(index.keysByFirstLetters, getFirstLetters(text), key);
-  appendToGroup(index.keysByPhoneticCode, getKeyPhoneticCode(form), key);
+  appendToGroup(index.keysByPhoneticCode, phoneticCode, key);
 }
 
 export function getFirstLetters(keyText: string): string {
-  return keyText.slice(0, 2);
+  return keyText.slice(0, 3);
 }
 
 function addForms(index: BrandIndex, forms: Token[][], brands: string[]): void {
@@ -101,7 +102,7 @@ function findCatalogBrands(index: BrandIndex, names: string[]): string[] {
 export function buildBrandIndex(brands: string[], aliases: BrandAlias[]): BrandIndex {
   const index: BrandIndex = {
     keys: new Map(),
-    keyPrefixes: new Set(),
+    prefixes: new Set(),
     keysByFirstLetters: new Map(),
     keysByPhoneticCode: new Map(),
   };

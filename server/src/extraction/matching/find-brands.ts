@@ -70,7 +70,7 @@ export function matchBrandKey(
         type: key.isCommonWord && !hasSuffix ? "commonWord" : "exact",
       };
     }
-    if (!index.keyPrefixes.has(text)) return match;
+    if (!index.prefixes.has(text)) return match;
   }
 }
 
@@ -101,6 +101,10 @@ function findMisspeltKey(index: BrandIndex, tokens: Token[]): BrandKey | undefin
   return findNearKey(index.keysByPhoneticCode.get(code), text, LETTERS_PER_PHONETIC_EDIT);
 }
 
+function mayStartBrand({ prefixes }: BrandIndex, words: Token[]): boolean {
+  return prefixes.has(getKeyText(words)) || prefixes.has(getKeyPhoneticCode(words));
+}
+
 function matchMisspeltBrand(
   index: BrandIndex,
   tokens: Token[],
@@ -113,8 +117,13 @@ function matchMisspeltBrand(
     words.push(token);
     const key = findMisspeltKey(index, words);
     if (key) match = { start, end: start + words.length, brands: key.brands, type: "misspelt" };
+    if (!mayStartBrand(index, words)) break;
   }
   return match;
+}
+
+function matchWords(index: BrandIndex, tokens: Token[], start: number): BrandMatch | undefined {
+  return matchBrandKey(index, tokens, start) ?? matchMisspeltBrand(index, tokens, start);
 }
 
 /** Finds every brand name, alias, handle and near miss, in order of position. */
@@ -124,9 +133,7 @@ export function findBrands(index: BrandIndex, tokens: Token[]): BrandMatch[] {
     const previous = matches.at(-1);
     if (previous && previous.type !== "misspelt" && start < previous.end) return;
     const match =
-      token.type === "word"
-        ? (matchBrandKey(index, tokens, start) ?? matchMisspeltBrand(index, tokens, start))
-        : matchTag(index, token, start);
+      token.type === "word" ? matchWords(index, tokens, start) : matchTag(index, token, start);
     if (match) matches.push(match);
   });
   return matches;

@@ -1,6 +1,6 @@
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import disclosures from "../data/disclosures.json" with { type: "json" };
-import { getSpanText, getSpanTokens, type Passage } from "../text/passages.js";
+import { getSeparator, getSpanText, getSpanTokens, type Passage } from "../text/passages.js";
 import { buildPhraseIndex, findPhrases, type PhraseIndex } from "../text/phrases.js";
 import {
   expandToSentence,
@@ -67,6 +67,14 @@ const NAMING_PHRASES = indexCuePhrases([
 ]);
 const UNNAMED_PHRASES = indexCuePhrases(["unnamed", "label"]);
 
+function followsSlash(passage: Passage, index: number): boolean {
+  return getSeparator(passage, index) === "/";
+}
+
+function isDelimited(passage: Passage, index: number): boolean {
+  return isClauseStart(passage.tokens, index) || followsSlash(passage, index);
+}
+
 /** Whether a negation reaches past the token, as it does in "not in any way sponsored". */
 function carriesNegation(token: Token): boolean {
   return (
@@ -78,7 +86,7 @@ function carriesNegation(token: Token): boolean {
 /** "Not sponsored or gifted" negates both words; "not sponsored just gifted" only the first. */
 export function isNegated({ passage, sentence, start }: Cue): boolean {
   const { tokens } = passage;
-  if (DISJUNCTIONS.has(tokens[start - 1]?.word ?? "")) {
+  if (DISJUNCTIONS.has(tokens[start - 1]?.word ?? "") || followsSlash(passage, start)) {
     return hasWord(getSpanTokens(passage, { start: sentence.start, end: start }), NEGATIONS);
   }
   const nearestToken = getClauseBefore(tokens, start, start - sentence.start).findLast((token) => {
@@ -96,8 +104,8 @@ function isStandalone(cue: Cue): boolean {
   if (isPlural) return false;
   if (token?.type === "hashtag") return true;
 
-  const opensClause = isClauseStart(tokens, start) || tokens[start - 1]?.type !== "word";
-  const closesClause = isClauseStart(tokens, end) || tokens[end]?.type !== "word";
+  const opensClause = isDelimited(passage, start) || tokens[start - 1]?.type !== "word";
+  const closesClause = isDelimited(passage, end) || tokens[end]?.type !== "word";
   const isCapitalized =
     source === "title" && getSpanText(passage, cue) === "AD" && text !== text.toUpperCase();
   return isCapitalized ? opensClause || closesClause : opensClause && closesClause;

@@ -9,14 +9,15 @@ import { findCues, isNegated, type Cue } from "./cues.js";
 import { findDefinedMarker, listLineMarkers } from "./footnotes.js";
 import { findNearbyBrands, locateBrands, type BrandLocations } from "./nearby-brands.js";
 import { findSponsor, type Sponsor } from "./sponsors.js";
-import { isStatement, isVideoWideGift } from "./statements.js";
+import { isStatement, isUniversal, isVideoWideGift } from "./statements.js";
 
 /** The mentions that a disclosure makes sponsored. */
 type Scope =
   | { type: "brands"; brands: string[] }
   | { type: "marker"; marker: string }
   | { type: "section"; heading: Passage }
-  | { type: "video" }
+  /** `isExplicit` when the text says "all products", and false for a bare "#ad". */
+  | { type: "video"; isExplicit: boolean }
   /** None: the sponsor is not in the catalog, or the text does not say which products it means. */
   | { type: "unrelated" | "unspecified" };
 
@@ -46,11 +47,14 @@ function findImpliedScope(cue: Cue, facts: VideoFacts): Scope | null {
 
   const brands = findNearbyBrands(facts.brandLocations, cue);
   if (brands.length > 0) return { type: "brands", brands };
-  if (passage.text.endsWith(":") && facts.productHeadings.has(passage))
-    return { type: "section", heading: passage };
-  if (cue.syntax === "label" && passage.text.endsWith(":")) return null;
-  if (cue.compensation === "paid" || isVideoWideGift(cue, facts.isSingleBrandVideo))
-    return { type: "video" };
+  if (passage.text.endsWith(":")) {
+    if (facts.productHeadings.has(passage)) return { type: "section", heading: passage };
+    if (cue.syntax === "label") return null;
+  }
+  if (cue.compensation === "paid") return { type: "video", isExplicit: false };
+  if (isVideoWideGift(cue, facts.isSingleBrandVideo)) {
+    return { type: "video", isExplicit: isUniversal(cue) };
+  }
   return requiresBrand(cue) ? null : { type: "unspecified" };
 }
 
@@ -113,7 +117,7 @@ function dropExplainedDisclosures(disclosures: Disclosure[]): Disclosure[] {
   );
   return disclosures.filter(
     ({ scope, compensation }) =>
-      scope.type !== "video" || !attributedCompensations.has(compensation),
+      scope.type !== "video" || scope.isExplicit || !attributedCompensations.has(compensation),
   );
 }
 

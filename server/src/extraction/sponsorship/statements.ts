@@ -2,10 +2,11 @@ import disclosureWords from "../data/disclosure-words.json" with { type: "json" 
 import { isTypeWord } from "../matching/product-types.js";
 import { OMISSION_MARK } from "../text/links.js";
 import { getSeparator, getSpanText, getSpanTokens } from "../text/passages.js";
-import { getClauseBefore, hasWord, isFunctionWord } from "../text/tokens.js";
+import { getClauseBefore, hasWord, isClauseStart, isFunctionWord } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { Cue } from "./cues.js";
 
+const VERB_TOKEN_COUNT = 2;
 const CONDITIONS = createWordSet(disclosureWords.conditions);
 const ENQUIRIES = createWordSet(disclosureWords.enquiries);
 const AFFILIATE_WORDS = createWordSet(disclosureWords.affiliateWords);
@@ -19,31 +20,39 @@ function isHashtag({ passage, start }: Cue): boolean {
   return passage.tokens[start]?.type === "hashtag";
 }
 
-/** Rules out "Ad: affiliate links" and contact lines such as "PR: hello@a.example". */
-function isDisclosureLabel({ passage, sentence, compensation }: Cue): boolean {
-  if (passage.source === "title") return true;
-  const tokens = getSpanTokens(passage, sentence);
-  if (compensation === "paid")
-    return !hasWord(tokens, AFFILIATE_WORDS) && !hasWord(tokens, ENQUIRIES);
-  const labelsAddress = passage.tokens.length === 1 && passage.text.includes(OMISSION_MARK);
-  return !labelsAddress && !hasWord(tokens, ENQUIRIES);
+/** E.g. "For paid promotions, e-mail me" or "PR: hello@a.example". */
+function isOffer({ passage, sentence, start, end }: Cue): boolean {
+  const labelsAddress = start === 0 && getSeparator(passage, end).startsWith(`: ${OMISSION_MARK}`);
+  return (
+    labelsAddress ||
+    passage.tokens[start - 1]?.word === "for" ||
+    hasWord(getSpanTokens(passage, sentence), ENQUIRIES)
+  );
 }
 
-/** Whether the cue states a fact about this video, and not a policy, an offer or a question. */
+/** E.g. "Products may be gifted" or "Sponsored videos will say so". */
+function isPolicy({ passage, sentence, end }: Cue): boolean {
+  const verbEnd = isClauseStart(passage.tokens, end) ? end : end + VERB_TOKEN_COUNT;
+  return hasWord(getSpanTokens(passage, { start: sentence.start, end: verbEnd }), CONDITIONS);
+}
+
+/** Whether the cue states a fact about this video: no legend, offer, policy or question. */
 export function isStatement(cue: Cue): boolean {
-  if (isHashtag(cue)) return true;
-  const { passage, sentence, start, end } = cue;
+  const { passage, sentence, syntax } = cue;
+  if (isHashtag(cue) || (syntax === "label" && passage.source === "title")) return true;
   const tokens = getSpanTokens(passage, sentence);
   const isLegend = hasWord(tokens, LEGEND_WORDS) || getSpanText(passage, sentence).includes("=");
-  if (isLegend && passage.source === "description") return false;
-  if (cue.syntax === "label") return isDisclosureLabel(cue);
-  return (
-    !hasWord(tokens, ENQUIRIES) &&
-    !hasWord(tokens, PERSONAL_OCCASIONS) &&
-    !hasWord(getSpanTokens(passage, { start: sentence.start, end }), CONDITIONS) &&
-    passage.tokens[start - 1]?.word !== "for" &&
-    !getSeparator(passage, sentence.end).startsWith("?")
-  );
+  if ((isLegend && passage.source === "description") || isOffer(cue)) return false;
+  // Some creators label affiliate links "Ad".
+  if (syntax === "label") return cue.compensation === "gifted" || !hasWord(tokens, AFFILIATE_WORDS);
+
+  const isQuestion = getSeparator(passage, sentence.end).startsWith("?");
+  return !isQuestion && !isPolicy(cue) && !hasWord(tokens, PERSONAL_OCCASIONS);
+}
+
+/** Whether the cue's sentence says "all" or "everything". */
+export function isUniversal({ passage, sentence }: Cue): boolean {
+  return hasWord(getSpanTokens(passage, sentence), UNIVERSAL_QUANTIFIERS);
 }
 
 /**
@@ -55,7 +64,7 @@ export function isVideoWideGift(cue: Cue, isSingleBrandVideo: boolean): boolean 
   if (isHashtag(cue) || passage.source === "title") return true;
   const tokens = getSpanTokens(passage, sentence);
   if (hasWord(tokens, PARTIAL_QUANTIFIERS)) return false;
-  if (passage.source === "captions") return hasWord(tokens, UNIVERSAL_QUANTIFIERS);
+  if (passage.source === "captions") return isUniversal(cue);
 
   const clause = getClauseBefore(passage.tokens, start, start - sentence.start);
   const subject =

@@ -26,11 +26,13 @@ export function hasLetter(text: string): boolean {
  * A line that holds several chapters is split, and a range ("1:10-2:00") counts from its start.
  */
 export function splitChapters(line: string): TimedText[] {
-  const matches = SCHEDULE_PATTERN.test(line) ? [] : [...line.matchAll(TIMESTAMP_PATTERN)];
+  if (!line.includes(":") || SCHEDULE_PATTERN.test(line))
+    return [{ text: line, timestampSec: null }];
+
   const timestampsSec: number[] = [];
   const texts: string[] = [];
   let offset = 0;
-  for (const match of matches) {
+  for (const match of line.matchAll(TIMESTAMP_PATTERN)) {
     const precedingText = line.slice(offset, match.index);
     if (timestampsSec.length === 0 || hasLetter(precedingText)) {
       texts.push(precedingText);

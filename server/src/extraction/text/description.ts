@@ -1,8 +1,10 @@
 import relatedVideoPatterns from "../data/related-videos.json" with { type: "json" };
 import { hasLetter, splitChapters } from "./chapters.js";
+import { LINE_BREAK_PATTERN } from "./excerpts.js";
 import { hasVideoLink, maskLinks, OMISSION_MARK } from "./links.js";
 import { createPassage, type Passage } from "./passages.js";
 import { buildPhraseList, hasPhrase } from "./phrases.js";
+import { hasWord } from "./tokens.js";
 
 interface Line {
   text: string;
@@ -12,7 +14,7 @@ interface Line {
 
 const MAX_HEADING_TOKEN_COUNT = 7;
 const MAX_VIDEO_TITLE_TOKEN_COUNT = 25;
-const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028]/;
+const PRODUCT_LIST_WORDS = new Set(["product", "wearing"]);
 const RELATED_VIDEO_PHRASES = buildPhraseList(relatedVideoPatterns);
 
 /** Splits `description` into lines. A link on a line of its own joins the line above. */
@@ -35,15 +37,21 @@ function splitLines(description: string): Line[] {
   return lines;
 }
 
+function haveSameLinkType(line: Line, other: Line | undefined): boolean {
+  return line.text.includes(OMISSION_MARK) && line.hasVideoLink === other?.hasVideoLink;
+}
+
 function isHeading({ text, tokens }: Passage, startsSection: boolean): boolean {
   if (text.endsWith(":")) return true;
-  return startsSection && tokens.length <= MAX_HEADING_TOKEN_COUNT && !text.includes(OMISSION_MARK);
+  const isShortLabel = tokens.length <= MAX_HEADING_TOKEN_COUNT && !text.includes(OMISSION_MARK);
+  return isShortLabel && (startsSection || hasWord(tokens, PRODUCT_LIST_WORDS));
 }
 
 function isOtherVideoTitle({ tokens, heading, timestampsSec }: Passage, line: Line): boolean {
   if (timestampsSec.length > 0 || tokens.length > MAX_VIDEO_TITLE_TOKEN_COUNT) return false;
   if (line.hasVideoLink) return true;
   const labelTokens = [...(heading?.tokens ?? []), ...tokens];
+  if (hasWord(labelTokens, PRODUCT_LIST_WORDS)) return false;
   return line.text.includes(OMISSION_MARK) && hasPhrase(labelTokens, RELATED_VIDEO_PHRASES);
 }
 
@@ -51,10 +59,11 @@ function isOtherVideoTitle({ tokens, heading, timestampsSec }: Passage, line: Li
 export function segmentDescription(description: string): Passage[] {
   const passages: Passage[] = [];
   let heading: Passage | null = null;
-  for (const line of splitLines(description)) {
-    // A blank line ends a list, unless it follows the heading or comes before a linked item.
+  const lines = splitLines(description);
+  for (const [index, line] of lines.entries()) {
+    // A blank line ends a list, unless it follows the heading or separates two like items.
     const startsSection: boolean = line.startsParagraph && passages.at(-1) !== heading;
-    if (startsSection && !line.text.includes(OMISSION_MARK)) heading = null;
+    if (startsSection && !haveSameLinkType(line, lines[index - 1])) heading = null;
     for (const { text, timestampSec } of splitChapters(line.text)) {
       const passage = createPassage("description", text, timestampSec);
       if (isHeading(passage, startsSection)) heading = passage;

@@ -1,6 +1,7 @@
 import { OMISSION_MARK } from "./links.js";
 
 export const ELLIPSIS = "…";
+export const LINE_BREAK_PATTERN = /\r\n?|\n/;
 
 /** Whitespace, control characters and zero-width spaces. */
 const WHITESPACE_PATTERN = /[\s\p{Cc}\u200B\u2060]+/gu;

@@ -3,6 +3,8 @@ import { segmentDescription } from "./description.js";
 import { maskLinks } from "./links.js";
 import { createPassage, type Passage } from "./passages.js";
 
+/** About 18 hours of speech. */
+const MAX_TRANSCRIPT_LENGTH = 1_000_000;
 /** Cues that start further apart than this are separate remarks, joined by a line break. */
 const MAX_CUE_INTERVAL_SEC = 15;
 /** Text that nobody said, e.g. "[Music]", "(laughs)", "♪" or the speaker mark ">>". */
@@ -24,7 +26,7 @@ function joinCaptions(captions: CaptionCue[]): Passage {
     transcript += speech;
   }
 
-  const passage = createPassage("captions", transcript);
+  const passage = createPassage("captions", transcript.slice(0, MAX_TRANSCRIPT_LENGTH));
   let cueIndex = 0;
   const timestampsSec = passage.tokens.map(({ startOffset }) => {
     while ((cues[cueIndex + 1]?.offset ?? Infinity) <= startOffset) cueIndex += 1;

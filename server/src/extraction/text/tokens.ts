@@ -46,11 +46,12 @@ export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   for (const { 0: tokenText, index } of text.matchAll(TOKEN_PATTERN)) {
     const previous = tokens.at(-1);
-    const { folded, word, stem } = getWordForms(tokenText);
+    const { folded, word, stem, phoneticCode } = getWordForms(tokenText);
     tokens.push({
       folded,
       word,
       stem,
+      phoneticCode,
       startOffset: index,
       endOffset: index + tokenText.length,
       boundary: getBoundary(text.slice(previous?.endOffset, index), previous),

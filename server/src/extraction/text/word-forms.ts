@@ -1,7 +1,7 @@
 import { doubleMetaphone } from "double-metaphone";
+import { LRUCache } from "lru-cache";
 import { foldText } from "../../text.js";
 import spellings from "../data/spellings.json" with { type: "json" };
-import { memoizeByWord } from "./memoize.js";
 
 export interface WordForms {
   /** Lower-case letters and digits only: "L’Oréal" becomes "loreal". */
@@ -10,6 +10,8 @@ export interface WordForms {
   word: string;
   /** Without a derivational suffix: "bronzer" and "bronzing" become "bronz". */
   stem: string;
+  /** The consonant sounds: "hoola" and "hula" become "HL". The codes of words can be joined. */
+  phoneticCode: string;
 }
 
 const CANONICAL_SPELLINGS = new Map(Object.entries(spellings));
@@ -23,13 +25,17 @@ function computeWordForms(text: string): WordForms {
   const folded = foldText(text).replace(NON_ALPHANUMERIC_PATTERN, "");
   const singular = folded.replace(PLURAL_SUFFIX_PATTERN, "");
   const word = CANONICAL_SPELLINGS.get(singular) ?? singular;
-  return { folded, word, stem: word.replace(DERIVATIONAL_SUFFIX_PATTERN, "") };
+  // "A" encodes a leading vowel, which would make joined codes depend on where words are split.
+  const phoneticCode = doubleMetaphone(folded)[0].replace("A", "");
+  return { folded, word, stem: word.replace(DERIVATIONAL_SUFFIX_PATTERN, ""), phoneticCode };
 }
 
-export const getWordForms = memoizeByWord(computeWordForms);
+const cache = new LRUCache<string, WordForms>({ max: 50_000, memoMethod: computeWordForms });
 
-/** Encodes a word's consonant sounds. Codes can be joined, since a leading vowel ("A") is dropped. */
-export const getPhoneticCode = memoizeByWord((word) => doubleMetaphone(word)[0].replace("A", ""));
+export function getWordForms(text: string): WordForms {
+  // On a hit, `peek` is several times faster than `memo`.
+  return cache.peek(text) ?? cache.memo(text);
+}
 
 /** Builds a set that is queried with a token's `word`. */
 export function createWordSet(words: string[]): Set<string> {
