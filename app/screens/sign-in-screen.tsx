@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionHeading } from "@/components/sign-in/action-heading";
 import { AddPasskeyButton } from "@/components/sign-in/add-passkey-button";
@@ -20,12 +20,17 @@ export function SignInScreen({ route, navigation }: ScreenProps<"SignIn">): Reac
   const { action, hasSessionExpired } = route.params;
   const arePasskeysSupported = useRuntime().passkeys.isSupported();
   const isSignedIn = useUserId() !== undefined;
-  const [step, setStep] = useState<"email" | "code" | "passkeyOffer">("email");
+  const [step, setStep] = useState<"email" | "code" | "passkeyOffer" | "done">("email");
   const [email, setEmail] = useState("");
   const headingType = action?.type ?? (hasSessionExpired ? "expired" : "default");
-  const closeScreen = (): void => navigation.goBack();
+  const finishSignIn = (): void => setStep("done");
 
   useResumeOnClose(action, isSignedIn);
+
+  // Closing from an effect ensures a render as the signed-in user, whom the resumed action needs.
+  useEffect(() => {
+    if (step === "done") navigation.goBack();
+  }, [step, navigation]);
 
   function handleCodeSent(recipient: string): void {
     setEmail(recipient);
@@ -34,7 +39,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<"SignIn">): Reac
 
   function handleEmailSignIn({ isNewUser }: SignInResult): void {
     if (isNewUser && arePasskeysSupported) setStep("passkeyOffer");
-    else closeScreen();
+    else finishSignIn();
   }
 
   return (
@@ -43,7 +48,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<"SignIn">): Reac
         <>
           <ActionHeading action={action} textKey={`signIn.headings.${headingType}`} />
           <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
-          {arePasskeysSupported && <PasskeySignIn onSignedIn={closeScreen} />}
+          {arePasskeysSupported && <PasskeySignIn onSignedIn={finishSignIn} />}
           <LegalConsent />
         </>
       )}
@@ -56,8 +61,8 @@ export function SignInScreen({ route, navigation }: ScreenProps<"SignIn">): Reac
           title={t("signIn.offerTitle")}
           message={t("signIn.offerMessage")}
         >
-          <AddPasskeyButton onAdded={closeScreen} />
-          <Button variant="plain" size="medium" title={t("common.notNow")} onPress={closeScreen} />
+          <AddPasskeyButton onAdded={finishSignIn} />
+          <Button variant="plain" size="medium" title={t("common.notNow")} onPress={finishSignIn} />
         </EmptyState>
       )}
     </ModalScreen>

@@ -45,6 +45,7 @@ export function ProductGallery({ product, height }: ProductGalleryProps): ReactE
               product={product}
               imageIndex={pageIndex}
               iconSize={80}
+              uncroppedClassName="px-4 pb-12 pt-16"
               className="flex-1"
             />
           </View>

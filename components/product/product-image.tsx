@@ -21,6 +21,8 @@ interface ProductImageProps {
   imageIndex?: number;
   iconSize?: number;
   className?: string;
+  /** The padding around a photo that is shown whole. */
+  uncroppedClassName?: string;
 }
 
 export function ProductImage({
@@ -28,6 +30,7 @@ export function ProductImage({
   imageIndex = 0,
   iconSize = 28,
   className,
+  uncroppedClassName = "p-1.5",
 }: ProductImageProps): ReactElement {
   const url = product.imageUrls[imageIndex];
   // Holds the URL instead of a flag, because lists reuse this component for other products.
@@ -45,7 +48,7 @@ export function ProductImage({
       contentFit={isUncropped ? "contain" : "cover"}
       onLoad={handleLoad}
       fallback={<Icon name={CATEGORY_ICONS[product.category]} size={iconSize} color="secondary" />}
-      className={mergeClassNames(isUncropped && "bg-white", className)}
+      className={mergeClassNames(isUncropped && ["bg-white", uncroppedClassName], className)}
     />
   );
 }

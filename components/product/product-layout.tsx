@@ -23,13 +23,13 @@ interface ProductLayoutProps {
 
 /** The parts of Product that a card's data is enough for: gallery, title and bars. */
 export function ProductLayout({ product, query, children }: ProductLayoutProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const refreshControlProps = usePullToRefresh(query.refetch);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  // A centered square photo then ends where the content begins.
-  const galleryHeight = width + 2 * CONTENT_OVERLAP;
+  // On a short phone the title must still be visible without scrolling.
+  const galleryHeight = Math.min(width + CONTENT_OVERLAP, height * 0.55);
 
   return (
     <View className="flex-1 bg-background">
@@ -50,7 +50,7 @@ export function ProductLayout({ product, query, children }: ProductLayoutProps):
         >
           <ProductGallery product={product} height={galleryHeight} />
           <View
-            className="gap-4 rounded-t-3xl bg-background px-4 pb-8 pt-5"
+            className="gap-3 rounded-t-3xl bg-background px-4 pb-8 pt-5"
             style={{ marginTop: -CONTENT_OVERLAP }}
           >
             <ProductTitle product={product} detail={query.data} />

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
 import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { SwitchMark } from "@/components/ui/switch-mark";
+import { Touchable } from "@/components/ui/touchable";
 import { useNotificationSetting } from "@/hooks/account/use-notification-setting";
-import { useThemeColors } from "@/hooks/use-theme-colors";
 import type { NotificationSettings, User } from "@/lib/api/generated";
 
 interface AlertSwitchProps {
@@ -14,18 +14,17 @@ interface AlertSwitchProps {
 }
 
 export function AlertSwitch({ user, setting, icon, title }: AlertSwitchProps): ReactElement {
-  const colors = useThemeColors();
   const [isEnabled, setIsEnabled] = useNotificationSetting(user, setting);
   return (
-    <ListRow icon={icon} title={title}>
-      <Switch
-        aria-label={title}
-        value={isEnabled}
-        onValueChange={setIsEnabled}
-        thumbColor={colors.white}
-        trackColor={{ true: colors.primary, false: colors.border }}
-        style={{ alignSelf: "center" }}
-      />
-    </ListRow>
+    <Touchable
+      role="switch"
+      label={title}
+      aria-checked={isEnabled}
+      onPress={() => setIsEnabled(!isEnabled)}
+    >
+      <ListRow icon={icon} title={title}>
+        <SwitchMark isOn={isEnabled} />
+      </ListRow>
+    </Touchable>
   );
 }

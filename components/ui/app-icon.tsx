@@ -6,7 +6,11 @@ import icon from "@/assets/icon.png";
 export function AppIcon(): ReactElement {
   return (
     <View aria-hidden>
-      <Image source={icon} style={{ width: 88, height: 88, borderRadius: 20 }} />
+      <Image
+        source={icon}
+        accessibilityLabel=""
+        style={{ width: 88, height: 88, borderRadius: 20 }}
+      />
     </View>
   );
 }

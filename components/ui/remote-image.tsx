@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from "expo-image";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { mergeClassNames } from "@/lib/class-names";
 
@@ -39,7 +39,8 @@ export function RemoteImage({
           cachePolicy="memory-disk"
           transition={FADE_DURATION_MS}
           onError={() => setFailedRequestKey(requestKey)}
-          style={StyleSheet.absoluteFill}
+          style={{ flex: 1, alignSelf: "stretch" }}
+          accessibilityLabel=""
           {...props}
         />
       ) : (

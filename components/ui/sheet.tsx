@@ -29,7 +29,7 @@ export function Sheet({ title, message, children }: SheetProps): ReactElement {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={closeSheet}
-          className="shrink rounded-t-3xl bg-background"
+          className="-mx-px shrink rounded-t-3xl border border-b-0 border-border bg-background"
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center justify-between pl-4 pr-2 pt-3">

@@ -19,7 +19,11 @@ interface VideoPlayerProps {
 function OnlinePlayer({ video, request }: VideoPlayerProps): ReactElement | null {
   const { t } = useTranslation();
   const isVisible = useIsFocused();
-  const [failure, setFailure] = useState<PlaybackFailure | null>(null);
+  const { playback } = video;
+  const isEmbeddingRefused = playback.type === "embed" && !playback.isEmbeddable;
+  const [failure, setFailure] = useState<PlaybackFailure | null>(
+    isEmbeddingRefused ? "embedding_refused" : null,
+  );
   // A reconnection must not start playback behind another screen.
   const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
   if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
@@ -42,7 +46,6 @@ function OnlinePlayer({ video, request }: VideoPlayerProps): ReactElement | null
     );
   }
 
-  const { playback } = video;
   const playerProps = { request, isVisible, onFailure: setFailure };
   return playback.type === "stream" ? (
     <StreamPlayer url={playback.url} {...playerProps} />
