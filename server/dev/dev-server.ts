@@ -97,7 +97,7 @@ export async function startDevServer(
   const app = createDevApp(context, { ...config, http }, standIns, codeHasher);
   apiListener.router.use(cors({ exposedHeaders: "Retry-After", maxAge: 600 }), app);
 
-  // Jobs and console actions take turns, so that an action has delivered its pushes when it replies.
+  // A concurrent job could claim an action's pushes, and deliver them after the action replies.
   const queue = createSerialQueue();
   const jobs = createJobs(context, standIns).map((job) => ({
     ...job,

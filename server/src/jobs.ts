@@ -100,7 +100,7 @@ function toCronItem({ name, schedule }: Job): CronItem {
   return { task: name, match: schedule, options };
 }
 
-/** Skips a run while the previous one is in progress, so that a slow job cannot delay the others. */
+/** Skips a run while the previous one is in progress, so that a slow job delays no other. */
 function createTask(job: Job, logger: Logger): Task {
   let isRunning = false;
   return async () => {

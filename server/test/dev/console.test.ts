@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
 import { requireLocalClient } from "../../dev/console/local-access.js";
 import { demoVideoDrafts } from "../../dev/demo-data.js";
+import { createSoftwareAuthenticator } from "../passkeys/software-authenticator.js";
 import { api, getProduct, server, signIn, standIn } from "./demo-server.js";
 
 function setPrice(productId, price) {
@@ -160,14 +161,29 @@ describe("access", () => {
 
     expect(response.status).toHaveBeenCalledWith(403);
   });
+});
 
-  it("lets the browser preview read the API", async () => {
+describe("browser preview", () => {
+  it("can register a passkey", async () => {
+    const { client } = await signIn();
+    const { body: options } = await client.post("/auth/passkey/register/start");
+    const behavior = { relyingPartyId: "localhost", origin: "http://localhost:8081" };
+    const credential = createSoftwareAuthenticator().createAttestation(options, behavior);
+
+    const response = await client
+      .post("/auth/passkey/register/verify")
+      .send({ credential, name: "Browser" });
+
+    expect(response.status).toBe(200);
+  });
+
+  it("can read the API", async () => {
     const response = await api.get("/health");
 
     expect(response.headers["access-control-allow-origin"]).toBe("*");
   });
 
-  it("lets the browser preview read its pushes", async () => {
+  it("can read its pushes", async () => {
     const response = await standIn.get("/push/device-1");
 
     expect(response.headers["access-control-allow-origin"]).toBe("*");
