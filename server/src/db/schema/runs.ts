@@ -3,7 +3,7 @@ import {
   date,
   index,
   integer,
-  jsonb,
+  json,
   pgEnum,
   pgTable,
   text,
@@ -28,7 +28,8 @@ export const runs = pgTable(
     startedAt: timestamptz().notNull(),
     /** Null while the run is in progress, and after its process was killed. */
     finishedAt: timestamptz(),
-    summary: jsonb().$type<RunSummary>(),
+    /** Not `jsonb`, which would reorder the counters. */
+    summary: json().$type<RunSummary>(),
     error: text(),
   },
   (table) => [index("runs_type_index").on(table.type, table.startedAt)],
