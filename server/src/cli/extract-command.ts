@@ -30,7 +30,7 @@ type Video = z.output<typeof videoSchema>;
 function describeIssue({ path, message, input }: z.core.$ZodIssue): string {
   const field = path.join(".") || "record";
   if (input === undefined) return `${field} is required`;
-  return `${field}: ${message}, got ${JSON.stringify(input)}`;
+  return `${field} is ${JSON.stringify(input)} (${message})`;
 }
 
 function parseRecord<Schema extends z.ZodType>(schema: Schema, record: unknown): z.output<Schema> {

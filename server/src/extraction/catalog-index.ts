@@ -1,25 +1,40 @@
 import { appendToGroup } from "./collections.js";
 import { buildBrandIndex, type BrandIndex } from "./matching/brand-index.js";
 import { buildBrandVocabulary, type BrandVocabulary } from "./matching/brand-vocabulary.js";
-import { indexProduct, type TokenizedProduct } from "./matching/product-names.js";
+import {
+  indexProduct,
+  type IndexedProduct,
+  type TokenizedProduct,
+} from "./matching/product-names.js";
 import { computeWordStatistics, type WordStatistics } from "./matching/word-weights.js";
 import { tokenizeText } from "./text/tokens.js";
 import { getWordForms } from "./text/word-forms.js";
 import type { BrandAlias, CatalogProduct } from "./types.js";
 
+/** Brands by the first and second stem of a name, to find a product named without its brand. */
+type NamePrefixIndex = Map<string, Map<string, string[]>>;
+
 export interface CatalogIndex {
   brandIndex: BrandIndex;
   statistics: WordStatistics;
   vocabulariesByBrand: Map<string, BrandVocabulary>;
-  /** Brands by `getNamePrefix`, to find a product that is named without its brand. */
-  brandsByNamePrefix: Map<string, string[]>;
+  namePrefixes: NamePrefixIndex;
 }
 
 /** A brand name that this many brands use in product names, such as "essence", is a common word. */
 const MIN_COMMON_WORD_BRAND_COUNT = 5;
 
-export function getNamePrefix(words: { stem: string }[]): string {
-  return `${words[0]?.stem} ${words[1]?.stem}`;
+function indexNamePrefixes(products: IndexedProduct[]): NamePrefixIndex {
+  const namePrefixes: NamePrefixIndex = new Map();
+  for (const { brand, terms } of products) {
+    const [first, second] = terms;
+    if (!first || !second) continue;
+    const brandsBySecondStem = namePrefixes.get(first.stem) ?? new Map<string, string[]>();
+    namePrefixes.set(first.stem, brandsBySecondStem);
+    if (!brandsBySecondStem.get(second.stem)?.includes(brand))
+      appendToGroup(brandsBySecondStem, second.stem, brand);
+  }
+  return namePrefixes;
 }
 
 /** Prepares a catalog for `extractMentions`. Build it once and use it for many videos. */
@@ -48,14 +63,17 @@ export function buildCatalogIndex(products: CatalogProduct[], aliases: BrandAlia
   }
 
   const vocabulariesByBrand = new Map<string, BrandVocabulary>();
-  const brandsByNamePrefix = new Map<string, string[]>();
+  const indexedGroups: IndexedProduct[][] = [];
   for (const [brand, group] of productsByBrand) {
     const indexedProducts = group.map((product) => indexProduct(product, brandIndex, statistics));
     const names = group.map((product) => product.tokens);
     vocabulariesByBrand.set(brand, buildBrandVocabulary(indexedProducts, names));
-    for (const prefix of new Set(indexedProducts.map(({ terms }) => getNamePrefix(terms)))) {
-      appendToGroup(brandsByNamePrefix, prefix, brand);
-    }
+    indexedGroups.push(indexedProducts);
   }
-  return { brandIndex, statistics, vocabulariesByBrand, brandsByNamePrefix };
+  return {
+    brandIndex,
+    statistics,
+    vocabulariesByBrand,
+    namePrefixes: indexNamePrefixes(indexedGroups.flat()),
+  };
 }

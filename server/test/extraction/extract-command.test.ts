@@ -63,7 +63,7 @@ it.each([
   [
     "an unknown category",
     { catalog: `${CATALOG}p2,Pomlo,Tote,bags,9\n` },
-    /catalog\.csv: line 3: category: .*got "bags"/,
+    /catalog\.csv: line 3: category is "bags"/,
   ],
   ["a short row", { catalog: `${CATALOG}p2,Pomlo\n` }, /catalog\.csv: .*line 3/],
   ["an empty catalog", { catalog: "" }, /catalog\.csv: the catalog has no products/],

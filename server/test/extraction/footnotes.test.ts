@@ -7,6 +7,7 @@ it.each([
   ["* = gifted", ["lip-oil"]],
   ["*PR sample", ["lip-oil"]],
   ["* indicates gifted", ["lip-oil"]],
+  ["*Sent to me", ["lip-oil"]],
   ["(*) PR/gifted", ["lip-oil"]],
   ["* denotes a paid partnership", ["lip-oil"]],
   ["Anything marked with an asterisk was sent to me by the brand.", ["lip-oil"]],

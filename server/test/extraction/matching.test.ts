@@ -21,6 +21,7 @@ describe("in a description", () => {
     ["the brand as a handle", "Green Clay Mask @fennandtarrow_uk", "clay-mask"],
     ["a brand that is a common word", "Fresh Petal Dew Toner", "toner"],
     ["the plain product among its variants", "Pomlo Big Flutter", "mascara"],
+    ["a distinctive name without its brand", "Big Flutter Mascara", "mascara"],
     ["a variant that is named", "Pomlo Big Flutter Mascara waterproof", "mascara-waterproof"],
   ])("finds %s", (_case, description, expectedId) => {
     expect(listVisibleIds({ description })).toEqual([expectedId]);
@@ -35,6 +36,7 @@ describe("in a description", () => {
     ["a brush named after a product", "Ochrene Second Dawn Concealer Brush"],
     ["the same name from another brand", "Zarnell Big Flutter Mascara"],
     ["a name labelled with another brand", "Zarnell: Big Flutter Mascara"],
+    ["a short name without any brand", "Meadow Shampoo"],
     ["an everyday phrase", "We walked along the beach at low tide."],
     ["a generic product", "On Sundays I use a green clay mask."],
     ["hashtags", "#pomlo #jelly #lip #oil"],

@@ -1,4 +1,4 @@
-import { getNamePrefix, type CatalogIndex } from "../catalog-index.js";
+import type { CatalogIndex } from "../catalog-index.js";
 import type { Passage } from "../text/passages.js";
 import { isConnector, type Span } from "../text/tokens.js";
 import { isBrandSuffix } from "./brand-index.js";
@@ -82,17 +82,20 @@ function createEmptyAnchor(
 function anchorNamePrefixes(
   index: CatalogIndex,
   passage: Passage,
+  matches: BrandMatch[],
   videoBrands: Set<string>,
 ): Anchor[] {
+  const brandEnds = new Set(matches.filter(({ type }) => type === "exact").map(({ end }) => end));
   const anchors: Anchor[] = [];
   passage.tokens.forEach((token, start) => {
-    if (isConnector(token) || !index.statistics.brandCountsByStem.has(token.stem)) return;
+    const brandsBySecondStem = index.namePrefixes.get(token.stem);
+    if (!brandsBySecondStem) return;
     const next = passage.tokens
       .slice(start + 1, start + MAX_PREFIX_TOKEN_COUNT)
       .find((other) => !isConnector(other));
-    if (!next) return;
-    const brands = index.brandsByNamePrefix.get(getNamePrefix([token, next]));
-    if (!brands) return;
+    const brands = next && brandsBySecondStem.get(next.stem);
+    // A name directly after its brand is already anchored.
+    if (!brands || brandEnds.has(start)) return;
     const namedBrands = brands.filter((brand) => videoBrands.has(brand));
     if (namedBrands.length > MAX_FEATURED_BRAND_COUNT) return;
     if (namedBrands.length > 0)
@@ -136,7 +139,7 @@ export function findAnchors(index: CatalogIndex, brandMatches: BrandMatchesByPas
     if (isListItem && listExactBrands(matches).length > 0) return brandAnchors;
     return [
       ...brandAnchors,
-      ...anchorNamePrefixes(index, passage, videoBrandSet),
+      ...anchorNamePrefixes(index, passage, matches, videoBrandSet),
       createEmptyAnchor(passage, 0, featuredBrands, "featured"),
     ];
   });

@@ -59,8 +59,9 @@ export function matchBrandKey(
     if (!token || (text !== "" && token.boundary === "sentence")) return match;
     const part = getKeyPart(token);
     text += part;
+    const mayBePossessive = part.endsWith("s");
     const key =
-      index.keys.get(text) ?? (text.endsWith("s") ? index.keys.get(text.slice(0, -1)) : undefined);
+      index.keys.get(text) ?? (mayBePossessive ? index.keys.get(text.slice(0, -1)) : undefined);
     if (key && part !== "") {
       const hasSuffix = !isClauseStart(tokens, end) && tokens[end]?.word === "cosmetic";
       match = {
