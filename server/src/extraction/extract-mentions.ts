@@ -6,13 +6,7 @@ import { applyRejections } from "./rejections.js";
 import { delimitRemarks } from "./remarks.js";
 import { detectDisclosures } from "./sponsorship/detect-disclosures.js";
 import { segmentText } from "./text/segment-text.js";
-import type { ExtractionResult, Sponsorship, VideoText } from "./types.js";
-
-const PAID_PROMOTION: Sponsorship = {
-  reason: "paid_promotion",
-  source: "platform",
-  evidence: null,
-};
+import { PAID_PROMOTION, type ExtractionResult, type VideoText } from "./types.js";
 
 /** Finds the catalog products that a video mentions. docs/extraction.md describes each stage. */
 export function extractMentions(index: CatalogIndex, video: VideoText): ExtractionResult {

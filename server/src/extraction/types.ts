@@ -24,6 +24,13 @@ export interface Sponsorship {
   evidence: string | null;
 }
 
+/** Covers every mention in a video that declares paid promotion to the platform. */
+export const PAID_PROMOTION: Sponsorship = {
+  reason: "paid_promotion",
+  source: "platform",
+  evidence: null,
+};
+
 export interface CatalogProduct {
   id: string;
   brand: string;
