@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import type { Queryable } from "../db/client.js";
 import { creators, videos } from "../db/schema/videos.js";
 import { AppError } from "../errors.js";
+import { getWatchUrl } from "../ingestion/watch-url.js";
 import { creatorColumns, videoColumns } from "./columns.js";
 import type { VideoDetail } from "./schemas.js";
 import { listVideoMentions } from "./video-mentions.js";
@@ -29,7 +30,7 @@ export async function getVideoDetail(db: Queryable, id: string, now: Date): Prom
     playback: streamUrl
       ? { type: "stream", url: streamUrl }
       : { type: "embed", videoId: id, isEmbeddable },
-    watchUrl: `https://www.youtube.com/watch?v=${encodeURIComponent(id)}`,
+    watchUrl: getWatchUrl(id),
     creator,
     mentions: mentions.slice(0, MAX_MENTION_COUNT),
   };

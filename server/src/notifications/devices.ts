@@ -35,12 +35,19 @@ export async function registerDevice(
 ): Promise<void> {
   const { sessionId, userId } = session;
   const row = { ...device, sessionId, userId, registeredAt: now };
-  await db.transaction(async (tx) => {
+  await db.transaction(async (transaction) => {
     // The lock serializes one session's registrations and its sign-out.
-    const locked = await tx.select().from(sessions).where(eq(sessions.id, sessionId)).for("update");
+    const locked = await transaction
+      .select()
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for("update");
     if (locked.length === 0) throw new AppError("unauthorized", "session has ended");
-    await tx.delete(devices).where(eq(devices.sessionId, sessionId));
-    await tx.insert(devices).values(row).onConflictDoUpdate({ target: devices.token, set: row });
+    await transaction.delete(devices).where(eq(devices.sessionId, sessionId));
+    await transaction
+      .insert(devices)
+      .values(row)
+      .onConflictDoUpdate({ target: devices.token, set: row });
   });
   await deleteExcessDevices(db, userId);
 }

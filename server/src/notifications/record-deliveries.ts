@@ -56,9 +56,9 @@ export async function recordDeliveries(
 ): Promise<void> {
   const [accepted, failures] = partition(deliveries, isAccepted);
   const acceptedIds = getNotificationIds(accepted);
-  await db.transaction(async (tx) => {
-    await markSent(tx, acceptedIds, now);
-    await storeAlertedPrices(tx, acceptedIds);
+  await db.transaction(async (transaction) => {
+    await markSent(transaction, acceptedIds, now);
+    await storeAlertedPrices(transaction, acceptedIds);
   });
   await recordFailures(db, failures, now);
   await deleteUnregisteredDevices(db, deliveries.flatMap(getUnregisteredDevices));
