@@ -4,7 +4,8 @@ import { createReceiptVerifier } from "./billing/create-receipt-verifier.js";
 import { createStoreWebhookRouter } from "./billing/webhooks.js";
 import { loadConfig } from "./config.js";
 import { appConfigSchemas, createApp } from "./create-app.js";
-import { databaseConfigSchema, withDatabase } from "./db/client.js";
+import { connectDatabase, databaseConfigSchema } from "./db/client.js";
+import { REQUEST_TIMEOUTS } from "./db/pool.js";
 import { startServer, stopServer } from "./http/server.js";
 import { createLogger, logConfigSchema } from "./logger.js";
 import { mailConfigSchema } from "./mail/config.js";
@@ -22,26 +23,26 @@ runMain(async () => {
     billing: billingConfigSchema,
   });
   const logger = createLogger(config.log);
+  const db = await connectDatabase(config.database.url, logger, REQUEST_TIMEOUTS);
+  const context = { db, logger, clock: systemClock };
 
-  await withDatabase(config.database.url, logger, async (db) => {
-    const context = { db, logger, clock: systemClock };
-    const codeHasher = createCodeHasher();
-    const receiptVerifier = createReceiptVerifier(context, config.billing);
-    const app = createApp({
-      context,
-      config,
-      mailer: createSmtpMailer(config.mail),
-      codeHasher,
-      relyingParty: createRelyingParty(config.http.publicUrl, config.appIdentity),
-      receiptVerifier,
-      webhookRouters: [createStoreWebhookRouter(context, config.billing, receiptVerifier)],
-    });
-    const shutdownSignal = waitForShutdownSignal();
-    const server = await startServer(app, config.http);
-    logger.info({ address: server.address() }, "API started");
-
-    logger.info({ signal: await shutdownSignal }, "API stopping");
-    await stopServer(server);
-    await codeHasher.close();
+  const codeHasher = createCodeHasher();
+  const receiptVerifier = createReceiptVerifier(context, config.billing);
+  const app = createApp({
+    context,
+    config,
+    mailer: createSmtpMailer(config.mail),
+    codeHasher,
+    relyingParty: createRelyingParty(config.http.publicUrl, config.appIdentity),
+    receiptVerifier,
+    webhookRouters: [createStoreWebhookRouter(context, config.billing, receiptVerifier)],
   });
+  const shutdownSignal = waitForShutdownSignal();
+  const server = await startServer(app, config.http);
+  logger.info({ address: server.address() }, "API started");
+
+  logger.info({ signal: await shutdownSignal }, "API stopping");
+  await stopServer(server);
+  await codeHasher.close();
+  await db.$client.end();
 });

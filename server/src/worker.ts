@@ -20,6 +20,9 @@ runMain(async () => {
     billing: billingConfigSchema,
   });
   const logger = createLogger(config.log);
+  // graphile-worker 0.17 does not await the query that marks a job as completed. Without this
+  // listener, a job that ends during a database outage terminates the process.
+  process.on("unhandledRejection", (error) => logger.error({ error }, "unhandled rejection"));
 
   await withDatabase(config.database.url, logger, async (db) => {
     const context = { db, logger, clock: systemClock };

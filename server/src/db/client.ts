@@ -1,11 +1,12 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
-import pg from "pg";
+import type pg from "pg";
 import { z } from "zod";
 import type { Logger } from "../logger.js";
 import { describeError } from "./errors.js";
+import { createPool, JOB_TIMEOUTS, withConnection } from "./pool.js";
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const CASING = "snake_case";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -24,26 +25,32 @@ function createConnectionError(url: string, cause: unknown): Error {
   );
 }
 
-/** Opens a connection pool and verifies that the server at `url` replies. */
-export async function connectDatabase(url: string, logger: Logger): Promise<Database> {
-  const pool = new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  // An "error" event without a listener terminates the process. The pool listens to idle clients
-  // only, so a client inside a transaction needs its own listener.
-  pool.on("error", (error) => logger.debug({ error }, "idle database connection removed"));
-  pool.on("connect", (client) => {
-    client.on("error", (error) => logger.warn({ error }, "database connection lost"));
-  });
+function createDatabase(pool: pg.Pool): Database {
+  const db = drizzle({ client: pool, casing: CASING });
+  // Given a pool, Drizzle 0.45 never releases a connection whose BEGIN fails, so each outage would
+  // leave the pool with fewer connections.
+  db.transaction = (operation, config) => {
+    return withConnection(pool, (connection) => {
+      return drizzle({ client: connection, casing: CASING }).transaction(operation, config);
+    });
+  };
+  return db;
+}
 
+/** Opens a connection pool and verifies that the server at `url` replies. */
+export async function connectDatabase(
+  url: string,
+  logger: Logger,
+  timeouts = JOB_TIMEOUTS,
+): Promise<Database> {
+  const pool = createPool(url, logger, timeouts);
   try {
     await pool.query("select 1");
   } catch (error) {
     await pool.end();
     throw createConnectionError(url, error);
   }
-  return drizzle({ client: pool, casing: "snake_case" });
+  return createDatabase(pool);
 }
 
 /** Runs `operation` on a new connection pool, and closes the pool afterwards. */

@@ -16,7 +16,15 @@ export function describeError(error: unknown): string {
   return cause instanceof Error ? cause.message : String(cause);
 }
 
+/** The pool could not supply a connection. */
+export class DatabaseConnectionError extends Error {
+  constructor(cause: unknown) {
+    super(`cannot connect to PostgreSQL: ${describeError(cause)}`);
+  }
+}
+
 export function isDatabaseUnavailableError(error: unknown): boolean {
+  if (error instanceof DatabaseConnectionError) return true;
   const cause = unwrapQueryError(error);
   if (cause instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(cause.code ?? "");
   // A query that failed without a SQLSTATE never got a reply from the server.
