@@ -6,7 +6,6 @@ import { products } from "../../src/db/schema/products.js";
 import { runs } from "../../src/db/schema/runs.js";
 import { users } from "../../src/db/schema/users.js";
 import { createJobs, startJobs } from "../../src/jobs.js";
-import { createLogger } from "../../src/logger.js";
 import { registerDevice } from "../../src/notifications/devices.js";
 import { createSession } from "../support/api.js";
 import { clock, context, db, getDaysAgo } from "../support/context.js";
@@ -19,6 +18,7 @@ import {
   createUser,
 } from "../support/factories.js";
 import { createLoggingPushSender } from "../support/logging-push-sender.js";
+import { createRecordingLogger } from "../support/recording-logger.js";
 
 const POLL_OPTIONS = { timeout: 30_000 };
 /** February 31 never occurs, so only a test starts a job with this schedule. */
@@ -30,19 +30,16 @@ function runJob(name, dependencies = {}) {
     .run();
 }
 
-async function startWorker(runByName) {
-  const logEntries = [];
-  const logger = createLogger(
-    { level: "info" },
-    { write: (line) => logEntries.push(JSON.parse(line)) },
-  );
+async function startRunner(runByName) {
+  const { lines, logger } = createRecordingLogger();
+  const findLogEntry = (message) =>
+    lines.map((line) => JSON.parse(line)).find(({ msg }) => msg === message);
   const jobs = Object.entries(runByName).map(([name, run]) => ({ name, schedule: NEVER, run }));
   const runner = await startJobs({ ...context, logger }, jobs);
   onTestFinished(() => runner.stop());
   return {
     queueJob: (name) => runner.addJob(name, {}, { jobKey: name }),
-    waitForLogEntry: (message) =>
-      vi.waitUntil(() => logEntries.find(({ msg }) => msg === message), POLL_OPTIONS),
+    waitForLogEntry: (message) => vi.waitUntil(() => findLogEntry(message), POLL_OPTIONS),
   };
 }
 
@@ -115,7 +112,7 @@ describe("jobs", () => {
 describe("job runner", () => {
   it("logs a failed query without its parameters", async () => {
     await createUser({ email: "ada@example.com" });
-    const worker = await startWorker({ failing: () => createUser({ email: "ada@example.com" }) });
+    const worker = await startRunner({ failing: () => createUser({ email: "ada@example.com" }) });
 
     await worker.queueJob("failing");
 
@@ -126,7 +123,7 @@ describe("job runner", () => {
 
   it("skips a run while the same worker has the previous one in progress", async () => {
     const run = vi.fn();
-    const worker = await startWorker({ slow: run, other: vi.fn() });
+    const worker = await startRunner({ slow: run, other: vi.fn() });
     await startBlockedRun(worker, "slow", run);
 
     await worker.queueJob("slow");
@@ -137,8 +134,8 @@ describe("job runner", () => {
 
   it("starts a run while another worker never releases the previous one", async () => {
     const run = vi.fn();
-    await startBlockedRun(await startWorker({ stuck: run }), "stuck", run);
-    const worker = await startWorker({ stuck: async () => "second run" });
+    await startBlockedRun(await startRunner({ stuck: run }), "stuck", run);
+    const worker = await startRunner({ stuck: async () => "second run" });
 
     await worker.queueJob("stuck");
 

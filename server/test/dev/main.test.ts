@@ -2,7 +2,7 @@ import { createServer } from "node:net";
 import { once } from "node:events";
 import { sql } from "drizzle-orm";
 import { expect, it, onTestFinished, vi } from "vitest";
-import { PROCESS_TIMEOUT_MS, runProcess, startProcess } from "../app/processes.js";
+import { PROCESS_TIMEOUT_MS, runProcess, startProcess } from "../support/processes.js";
 import { databaseUrl, db } from "../support/context.js";
 import { createCreator } from "../support/factories.js";
 

@@ -2,7 +2,7 @@ import express from "express";
 import { expect, it } from "vitest";
 import { createFeedsCommand } from "../../src/cli/feeds-command.js";
 import { createPricesCommand } from "../../src/cli/prices-command.js";
-import { executeCommand } from "../runs/execute-command.js";
+import { executeCommand } from "../support/execute-command.js";
 import { startLocalServer } from "../support/local-server.js";
 import { toCsv, writeFeed } from "./fixtures.js";
 import { getOffers } from "./imports.js";

@@ -1,16 +1,8 @@
 import { generateKeyPairSync } from "node:crypto";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { onTestFinished } from "vitest";
+import { writeTemporaryFile } from "../support/temporary-files.js";
 
-/** Writes `content` to a file that exists until the test ends, and returns its path. */
 export function writeCredentialFile(content) {
-  const directory = mkdtempSync(join(tmpdir(), "dewly-"));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  const path = join(directory, "credential");
-  writeFileSync(path, content);
-  return path;
+  return writeTemporaryFile(content, "credential");
 }
 
 export function toPem(key) {

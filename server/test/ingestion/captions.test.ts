@@ -1,8 +1,8 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it } from "vitest";
 import { createProduct } from "../support/factories.js";
+import { createTemporaryDirectory } from "../support/temporary-files.js";
 import {
   buildChannel,
   buildVideo,
@@ -23,8 +23,7 @@ function buildVtt(startSec, text = "I love the Acme Dew Serum") {
 }
 
 async function startWithCaptions(files, description = "") {
-  const captionsDirectory = await mkdtemp(join(tmpdir(), "dewly-captions-"));
-  onTestFinished(() => rm(captionsDirectory, { recursive: true, force: true }));
+  const captionsDirectory = createTemporaryDirectory();
   const writeCaptions = (name, content) => writeFile(join(captionsDirectory, name), content);
   for (const [name, content] of Object.entries(files)) await writeCaptions(name, content);
 

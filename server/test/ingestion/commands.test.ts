@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createCreatorsCommand } from "../../src/cli/creators-command.js";
 import { createVideosCommand } from "../../src/cli/videos-command.js";
-import { executeCommand } from "../runs/execute-command.js";
+import { executeCommand } from "../support/execute-command.js";
 import { createVideo } from "../support/factories.js";
 import {
   buildChannel,

@@ -2,8 +2,8 @@ import { sql } from "drizzle-orm";
 import { expect, it, onTestFinished } from "vitest";
 import { runs } from "../../src/db/schema/runs.js";
 import { ingestVideos } from "../../src/ingestion/ingest-videos.js";
-import { createLogger } from "../../src/logger.js";
 import { context, db } from "../support/context.js";
+import { createRecordingLogger } from "../support/recording-logger.js";
 import {
   API_KEY,
   buildChannel,
@@ -112,12 +112,11 @@ it("stores each video and mention once when two ingestions start together", asyn
 it("keeps the API key out of the log and the run history", async () => {
   const { platform, overrides } = await startWithCreators([buildChannel()]);
   overrides.set("/", replyWithError(400, "keyInvalid", `${API_KEY} is suspended`));
-  const logLines = [];
-  const logger = createLogger({ level: "debug" }, { write: (line) => logLines.push(line) });
+  const { lines, logger } = createRecordingLogger();
 
   await ingestVideos({ ...context, logger }, { platform });
 
-  const output = JSON.stringify([logLines, await db.select().from(runs)]);
+  const output = JSON.stringify([lines, await db.select().from(runs)]);
   expect(output).toContain("[redacted] is suspended");
   expect(output).not.toContain(API_KEY);
 });

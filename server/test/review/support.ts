@@ -1,6 +1,6 @@
 import { createMentionsCommand } from "../../src/cli/mentions-command.js";
 import { mentionReports } from "../../src/db/schema/mentions.js";
-import { executeCommand } from "../runs/execute-command.js";
+import { executeCommand } from "../support/execute-command.js";
 import { db } from "../support/context.js";
 
 export function runMentionsCommand(...commandArguments) {

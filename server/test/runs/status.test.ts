@@ -7,7 +7,7 @@ import { buildChannel, replyWithError, startWithCreators } from "../ingestion/su
 import { createReport } from "../review/support.js";
 import { clock, db, getDaysAgo } from "../support/context.js";
 import { createMention } from "../support/factories.js";
-import { executeCommand } from "./execute-command.js";
+import { executeCommand } from "../support/execute-command.js";
 
 function showStatus() {
   return executeCommand(createStatusCommand(), ["show"]);

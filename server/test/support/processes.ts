@@ -27,8 +27,8 @@ export function startProcess(args, env) {
   return {
     result,
     waitForLine: (text) => vi.waitUntil(() => findLine(text), { timeout: PROCESS_TIMEOUT_MS }),
-    stop() {
-      child.kill("SIGTERM");
+    stop(signal = "SIGTERM") {
+      child.kill(signal);
       return result;
     },
   };

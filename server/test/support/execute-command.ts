@@ -1,6 +1,6 @@
 import { vi } from "vitest";
 import { systemClock } from "../../src/time.js";
-import { clock, databaseUrl } from "../support/context.js";
+import { clock, databaseUrl } from "./context.js";
 
 /** Runs a CLI command group on the test database and clock, and returns its output and error. */
 export async function executeCommand(command, commandArguments, environment = {}) {
