@@ -44,6 +44,16 @@ function logRequests(logger: Logger): RequestHandler {
   });
 }
 
+function setSecurityHeaders(publicUrl: string): RequestHandler {
+  const directives = {
+    // Share pages show retailers' and the video platform's images.
+    imgSrc: ["*", "data:"],
+    // A page served over HTTP would request its styles over HTTPS. Null omits the directive.
+    upgradeInsecureRequests: publicUrl.startsWith("https:") ? [] : null,
+  };
+  return helmet({ contentSecurityPolicy: { directives } });
+}
+
 function toRequestHandler(handler: RouteHandler, authenticate: Authenticator): RequestHandler {
   const { requiresSession, response: responseSchema } = handler.route;
   return async (request, response) => {
@@ -61,8 +71,7 @@ export function createHttpApp(options: HttpAppOptions): Express {
   const app = express();
   app.set("trust proxy", config.trustedProxyCount);
   app.use(logRequests(logger));
-  // Share pages show retailers' and the video platform's images.
-  app.use(helmet({ contentSecurityPolicy: { directives: { imgSrc: ["*", "data:"] } } }));
+  app.use(setSecurityHeaders(config.publicUrl));
   app.use(limitRequestRate(config.rateLimitPerMinute));
   app.use(compression());
   app.use(express.json({ limit: MAX_BODY_SIZE }));

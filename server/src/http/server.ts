@@ -3,12 +3,15 @@ import { createServer, type RequestListener, type Server } from "node:http";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
+/** Above load balancers' usual 60 seconds, so that none reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
 export async function startServer(
   app: RequestListener,
   address: { host: string; port: number },
 ): Promise<Server> {
-  const server = createServer(app).listen(address.port, address.host);
-  await once(server, "listening");
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  await once(server.listen(address.port, address.host), "listening");
   return server;
 }
 

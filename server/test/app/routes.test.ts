@@ -28,6 +28,12 @@ describe("routing", () => {
     expect(response.headers).not.toHaveProperty("access-control-allow-origin");
   });
 
+  it("keeps an idle connection open for 75 seconds", async () => {
+    const response = await api.get("/health").set("Connection", "keep-alive");
+
+    expect(response.headers["keep-alive"]).toBe("timeout=75");
+  });
+
   it("requires a session for every route under /me", () => {
     const guestRoutes = routes.filter((route) => !route.requiresSession);
 

@@ -3,9 +3,9 @@ import { describe, expect, it } from "vitest";
 import { z } from "zod";
 import { createHealthHandlers } from "../../src/health/handlers.js";
 import { handleRoute } from "../../src/http/route.js";
-import { createLogger } from "../../src/logger.js";
 import { createTestApi } from "../support/api.js";
 import { context, db } from "../support/context.js";
+import { createRecordingLogger } from "../support/recording-logger.js";
 
 const echoSchema = z.object({ text: z.string() });
 const echoHandler = handleRoute(
@@ -16,11 +16,6 @@ const failingHandler = handleRoute({ method: "get", path: "/fail", summary: "Fai
   await db.execute(sql`select * from missing_table where email = ${"ada@example.com"}`);
 });
 const handlers = [...createHealthHandlers(context), echoHandler, failingHandler];
-
-function createRecordingLogger() {
-  const lines = [];
-  return { lines, logger: createLogger({ level: "info" }, { write: (line) => lines.push(line) }) };
-}
 
 describe("responses", () => {
   const api = createTestApi(handlers);
@@ -35,6 +30,15 @@ describe("responses", () => {
     const response = await api.get("/health");
 
     expect(response.headers["x-content-type-options"]).toBe("nosniff");
+  });
+
+  it.each([
+    ["https://dewly.example", true],
+    ["http://192.0.2.1:4000", false],
+  ])("with PUBLIC_URL %s, upgrading insecure requests is %s", async (publicUrl, expected) => {
+    const { headers } = await createTestApi(handlers, { config: { publicUrl } }).get("/health");
+
+    expect(headers["content-security-policy"].includes("upgrade-insecure-requests")).toBe(expected);
   });
 
   it("replies not_found to an unknown path", async () => {
