@@ -8,7 +8,7 @@ import { parseChannelReference } from "./channel-reference.js";
 import { meterQuota } from "./quota.js";
 import type { PlatformChannel, VideoPlatform } from "./video-platform.js";
 
-type Creator = typeof creators.$inferSelect;
+export type Creator = typeof creators.$inferSelect;
 
 interface ListedCreator extends Creator {
   handle: string | null;

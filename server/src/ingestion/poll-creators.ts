@@ -1,8 +1,10 @@
 import { eq, sql } from "drizzle-orm";
 import { chunk } from "es-toolkit";
 import pMap from "p-map";
+import type { Queryable } from "../db/client.js";
 import { creatorIngestionStates, creators } from "../db/schema/videos.js";
 import { updateIngestionState, type CreatorIngestionState } from "./creator-state.js";
+import type { Creator } from "./creators.js";
 import {
   getQuotaBudget,
   INGESTION_CONCURRENCY,
@@ -21,8 +23,11 @@ import {
 /** A poll without news costs one unit. */
 const POLL_QUOTA_SHARE = 0.7;
 
+/** Data that cannot be refreshed is deleted, except the name that mentions show. */
+const REMOVED_CHANNEL_VALUES = { avatarUrl: null, subscriberCount: null };
+
 interface DueCreator {
-  creator: typeof creators.$inferSelect;
+  creator: Creator;
   state: CreatorIngestionState;
 }
 
@@ -50,20 +55,29 @@ async function fetchChannels(
   }
 }
 
+async function updateCreator(
+  db: Queryable,
+  creator: Creator,
+  values: Partial<Creator>,
+): Promise<void> {
+  if (!hasChanges(creator, values)) return;
+  await db.update(creators).set(values).where(eq(creators.id, creator.id));
+}
+
 async function updateChannel(
   { db }: IngestionRun,
   { creator, state }: DueCreator,
   channels: BatchResult<PlatformChannel>,
 ): Promise<void> {
   const channel = channels.get(creator.channelId);
-  if (!channel) throw new Error("channel is unavailable on YouTube");
+  if (!channel) {
+    await updateCreator(db, creator, REMOVED_CHANNEL_VALUES);
+    throw new Error("channel is unavailable on YouTube");
+  }
   if (channel instanceof Error) throw channel;
 
   const { handle, name, avatarUrl, subscriberCount } = channel;
-  const profile = { name, avatarUrl, subscriberCount };
-  if (hasChanges(creator, profile)) {
-    await db.update(creators).set(profile).where(eq(creators.id, creator.id));
-  }
+  await updateCreator(db, creator, { name, avatarUrl, subscriberCount });
   if (handle !== state.handle) await updateIngestionState(db, creator.id, { handle });
 }
 

@@ -4,7 +4,14 @@ import { setVideoStream } from "../../src/ingestion/video-streams.js";
 import { MS_PER_DAY } from "../../src/time.js";
 import { clock, db, getDaysAgo } from "../support/context.js";
 import { createProduct } from "../support/factories.js";
-import { ingestOneVideo, listMentions, listVideos, replyWithJson } from "./support.js";
+import {
+  buildChannel,
+  ingestOneVideo,
+  listMentions,
+  listVideos,
+  replyWithJson,
+  startWithCreators,
+} from "./support.js";
 
 it("picks up a recent video's new title at the next run", async () => {
   const { ingest, video } = await ingestOneVideo();
@@ -55,6 +62,18 @@ it("keeps only the title and date of a deleted video", async () => {
 
   expect(await listVideos()).toMatchObject([
     { isAvailable: false, title: "My routine", description: "", thumbnailUrl: null },
+  ]);
+});
+
+it("keeps only the name of a deleted channel", async () => {
+  const channels = [buildChannel([], { avatarUrl: "https://i.example/a.jpg", subscriberCount: 7 })];
+  const { ingest } = await startWithCreators(channels);
+  channels.pop();
+
+  await ingest();
+
+  expect(await listCreators(db)).toMatchObject([
+    { name: "Amara", avatarUrl: null, subscriberCount: null },
   ]);
 });
 
