@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { Context } from "../../src/context.js";
 import { videos } from "../../src/db/schema/videos.js";
+import { updateIngestionState } from "../../src/ingestion/creator-state.js";
 import { addCreator } from "../../src/ingestion/creators.js";
 import { ingestVideos } from "../../src/ingestion/ingest-videos.js";
 import { setVideoStream } from "../../src/ingestion/video-streams.js";
@@ -14,6 +15,8 @@ export async function seedVideos(context: Context, standIns: StandIns): Promise<
   for (const { handle } of demoCreators) {
     const creator = await addCreator(context, platform, handle);
     await context.db.delete(videos).where(eq(videos.creatorId, creator.id));
+    // Videos published before `addedAt` are backfill, which causes no post alert.
+    await updateIngestionState(context.db, creator.id, { addedAt: context.clock.now() });
   }
   assertRunSucceeded(await ingestVideos(context, { platform, captionsDirectory }));
 

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
+import { notifications } from "../../src/db/schema/notifications.js";
 import { MS_PER_DAY } from "../../src/time.js";
-import { api, getProduct, restartServer, server, signIn } from "./demo-server.js";
+import { api, db, getProduct, restartServer, server, signIn } from "./demo-server.js";
 
 const { client } = await signIn("pro@dewly.test");
 const { id: productId } = await getProduct("Butter Lip Balm");
@@ -12,6 +13,10 @@ it("keeps saves and follows", async () => {
 
   expect(await listItems("/me/saved")).toHaveLength(13);
   expect(await listItems("/me/follows")).toHaveLength(5);
+});
+
+it("queues no alert for the videos and prices that it moves", async () => {
+  expect(await db.$count(notifications)).toBe(0);
 });
 
 it("moves mentions and prices to the new date", async () => {
