@@ -1,7 +1,6 @@
 import { Piscina } from "piscina";
 
-// The path resolves from both src/auth and dist/auth.
-const WORKER_URL = new URL("../../src/auth/code-hash-worker.js", import.meta.url);
+const WORKER_URL = new URL("code-hash-worker.js", import.meta.url);
 const THREAD_COUNT = 2;
 
 export interface CodeHasher {
