@@ -13,10 +13,6 @@ export function requireLocalClient(request: Request, response: Response, next: N
   const origin = request.get("Origin");
   const isSameOrigin = origin === undefined || origin === `http://${request.host}`;
 
-  if (isLoopbackClient && isLoopbackHost && isSameOrigin) next();
-  else
-    response
-      .status(403)
-      .type("text")
-      .send("Open the console at localhost, on the server's machine.");
+  if (isLoopbackClient && isLoopbackHost && isSameOrigin) return next();
+  response.status(403).type("text").send("Open the console at localhost, on the server's machine.");
 }

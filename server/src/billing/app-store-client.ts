@@ -3,6 +3,7 @@ import { SignJWT } from "jose";
 import ky from "ky";
 import { z } from "zod";
 import { AppError } from "../errors.js";
+import { fetchWithBody } from "../http/fetch-with-body.js";
 import { addMilliseconds, MS_PER_MINUTE } from "../time.js";
 import type { AppStoreConfig, BillingConfig } from "./config.js";
 
@@ -62,14 +63,15 @@ export async function getSubscriptionStatus(
   const bearerToken = await signBearerToken(appStore, applicationId, now);
 
   async function requestStatuses(apiUrl: string): Promise<AppStoreResponse> {
-    const request = ky(`inApps/v1/subscriptions/${encodeURIComponent(originalTransactionId)}`, {
+    const path = `inApps/v1/subscriptions/${encodeURIComponent(originalTransactionId)}`;
+    const response = await ky(path, {
       prefixUrl: apiUrl,
       headers: { Authorization: `Bearer ${bearerToken}`, Accept: "application/json" },
-      signal: AbortSignal.timeout(timeoutMs),
+      fetch: fetchWithBody,
+      timeout: timeoutMs,
       throwHttpErrors: false,
     });
-    const body = await request.text();
-    return { status: (await request).status, body };
+    return { status: response.status, body: await response.text() };
   }
 
   const production = await requestStatuses(appStore.apiUrl);

@@ -121,10 +121,10 @@ export function saveSubscription(
   state: SubscriptionState,
   requesterId?: string,
 ): Promise<SubscriptionRow | undefined> {
-  return db.transaction(async (tx) => {
+  return db.transaction(async (transaction) => {
     // These transactions are short and can span two subscriptions and three accounts, so one lock
     // serializes them all.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('subscriptions'))`);
-    return applyState(tx, state, requesterId);
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('subscriptions'))`);
+    return applyState(transaction, state, requesterId);
   });
 }

@@ -24,9 +24,8 @@ const MENTION_ID_DESCRIPTION = 'an id that "mentions review" prints';
 
 function parseLimit(value: string): number {
   const result = z.coerce.number().int().min(1).max(MAX_LIMIT).safeParse(value);
-  if (!result.success)
-    throw new InvalidArgumentError(`It must be an integer from 1 to ${MAX_LIMIT}.`);
-  return result.data;
+  if (result.success) return result.data;
+  throw new InvalidArgumentError(`It must be an integer from 1 to ${MAX_LIMIT}.`);
 }
 
 function runReview({ limit, video }: { limit: number; video?: string }): Promise<void> {

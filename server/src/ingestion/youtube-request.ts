@@ -1,6 +1,7 @@
 import ky, { HTTPError, TimeoutError, type ShouldRetryState } from "ky";
 import type { z } from "zod";
 import { describeError } from "../db/errors.js";
+import { fetchWithBody } from "../http/fetch-with-body.js";
 import type { YouTubeConfig } from "./config.js";
 import { QuotaExceededError } from "./video-platform.js";
 import { errorReplySchema } from "./youtube-schemas.js";
@@ -29,12 +30,6 @@ export class YouTubeError extends Error {
   ) {
     super(message);
   }
-}
-
-/** ky's timeout and retries end when `fetch` resolves, so this one resolves after the body. */
-async function fetchWithBody(...parameters: Parameters<typeof fetch>): Promise<Response> {
-  const response = await fetch(...parameters);
-  return new Response(await response.arrayBuffer(), response);
 }
 
 async function readErrorReply(error: unknown): Promise<z.output<typeof errorReplySchema>> {

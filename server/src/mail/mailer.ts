@@ -1,5 +1,5 @@
+import { withTimeout } from "es-toolkit";
 import { createTransport } from "nodemailer";
-import pTimeout from "p-timeout";
 import { describeError } from "../db/errors.js";
 import { AppError } from "../errors.js";
 import type { MailConfig } from "./config.js";
@@ -29,8 +29,7 @@ export function createSmtpMailer(config: MailConfig, timeoutMs = SEND_TIMEOUT_MS
     async sendMail(message) {
       try {
         // nodemailer's timeouts close an idle socket, but do not bound the whole exchange.
-        const delivery = transport.sendMail({ ...message, from: config.from });
-        await pTimeout(delivery, { milliseconds: timeoutMs });
+        await withTimeout(() => transport.sendMail({ ...message, from: config.from }), timeoutMs);
       } catch (error) {
         // SMTP replies quote the recipient, whose address must not reach the log.
         const cause = new Error(describeError(error).replaceAll(message.to, "[recipient]"));

@@ -1,5 +1,6 @@
 import type { ProductPreview } from "../catalog/schemas.js";
 import type { Sponsorship } from "../extraction/types.js";
+import { formatPrice } from "../format-price.js";
 
 const LOCALE = "en-US";
 const DATE_FORMAT = new Intl.DateTimeFormat(LOCALE, { dateStyle: "medium", timeZone: "UTC" });
@@ -17,10 +18,6 @@ const LABEL_BY_PRICE_STATUS = {
   outdated: "price may be outdated",
   sold_out: "Sold out",
 };
-
-function formatPrice(price: string, currency: string): string {
-  return new Intl.NumberFormat(LOCALE, { style: "currency", currency }).format(Number(price));
-}
 
 function formatDate(date: Date): string {
   return DATE_FORMAT.format(date);

@@ -62,6 +62,13 @@ describe("createSmtpMailer", () => {
     await expect(mailer.sendMail(message)).rejects.toMatchObject(UNAVAILABLE_ERROR);
   });
 
+  it("fails when the server's greeting is not SMTP", async () => {
+    const { server, mailer } = await startSmtpServer({});
+    server.on("connection", (socket) => socket.write("HTTP/1.1 400 Bad Request\r\n"));
+
+    await expect(mailer.sendMail(message)).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  });
+
   it("fails when slow replies together exceed the timeout", async () => {
     const delayReply = (_address, _session, callback) => setTimeout(callback, 150);
     const { mailer } = await startSmtpServer({ onMailFrom: delayReply, onRcptTo: delayReply }, 250);
