@@ -4,10 +4,11 @@ import { version } from "./package.json";
 
 const BRAND_COLOR = "#A3234C";
 
+const environment: Record<string, string | undefined> = process.env;
 // A release build needs API_URL. A development build gets its address from the dev entry.
-const apiUrl = process.env.API_URL;
+const apiUrl = environment.API_URL;
 const linkHosts = apiUrl ? [new URL(apiUrl).hostname] : [];
-const buildNumber = process.env.BUILD_NUMBER ?? "1";
+const buildNumber = environment.BUILD_NUMBER ?? "1";
 
 export default {
   name: "Dewly",
@@ -27,7 +28,7 @@ export default {
   android: {
     package: applicationId,
     versionCode: Number(buildNumber),
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -38,6 +39,7 @@ export default {
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
     ],
     intentFilters: linkHosts.map((host) => ({
       action: "VIEW",

@@ -1,19 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
-import { z } from "zod";
-import { pushDataSchema, type Push, type PushData, type PushPermission } from "@/services/push";
+import type { Push, PushData, PushPermission } from "@/services/push";
 import { showPushBanner, showSystemDialog } from "./system-overlay-store";
 
 const PERMISSION_KEY = "dewly.dev.push-permission";
 const TOKEN_KEY = "dewly.dev.push-token";
 const POLL_INTERVAL_MS = 1000;
 
-const permissionSchema = z.enum(["granted", "denied", "undetermined"]).catch("undetermined");
-const outboxSchema = z.object({
-  messages: z.array(
-    z.object({ id: z.coerce.string(), title: z.string(), body: z.string(), data: pushDataSchema }),
-  ),
-});
+interface OutboxReply {
+  messages: { id: string; title: string; body: string; data: PushData }[];
+}
+
+async function getPermission(): Promise<PushPermission> {
+  const permission = await AsyncStorage.getItem(PERMISSION_KEY);
+  return permission === "granted" || permission === "denied" ? permission : "undetermined";
+}
 
 async function askForPermission(title: string): Promise<PushPermission> {
   const choice = await showSystemDialog(title, "Allow Dewly to send notifications?", [
@@ -33,13 +34,15 @@ export function createFakePush(standInUrl: string): Push {
     // While the server is unreachable, messages wait in its outbox.
     const response = await fetch(`${standInUrl}/push/${token}`).catch(() => null);
     if (!response?.ok) return;
-    for (const { data, ...message } of outboxSchema.parse(await response.json()).messages) {
+    // The outbox is not part of the API, so its reply has no generated type.
+    const { messages } = (await response.json()) as OutboxReply;
+    for (const { data, ...message } of messages) {
       showPushBanner({ ...message, onPress: () => onOpen(data) });
     }
   }
 
   return {
-    getPermission: async () => permissionSchema.parse(await AsyncStorage.getItem(PERMISSION_KEY)),
+    getPermission,
     requestPermission: () => askForPermission("Notifications"),
     async openSettings() {
       // On a phone, the app goes to the background while the system's settings are open.

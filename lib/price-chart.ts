@@ -6,12 +6,12 @@ const INSET = 8;
 /** Space for the fill below the lowest price. */
 const BOTTOM_INSET = 24;
 
-export interface ChartPoint extends DailyPrice {
+interface ChartPoint extends DailyPrice {
   x: number;
   y: number;
 }
 
-export interface ChartLayout {
+interface ChartLayout {
   points: ChartPoint[];
   gridLines: { price: number; y: number }[];
   /** The first, middle and last day. */

@@ -1,6 +1,6 @@
 import type { DailyPrice, ProductDetail } from "./api/generated";
 
-export interface PriceRange {
+interface PriceRange {
   low: number;
   high: number;
 }

@@ -24,6 +24,8 @@ function clearAccountData(queryClient: QueryClient, userId: string): void {
   queryClient.removeQueries({ queryKey: queryKeys.account(userId) });
   // Queries that no screen shows amount to the account's browsing history.
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  // A write that waits for a connection must not be sent as the next account.
+  queryClient.getMutationCache().clear();
   clearRecentSearches();
   hideToast();
 }

@@ -1,15 +1,13 @@
 import { create, get, isSupported } from "react-native-passkeys";
-import { z } from "zod";
 import type { Passkeys } from "./passkeys";
 
-/** How react-native-passkeys rejects a dismissed dialog on iOS and on Android. */
-const cancellationSchema = z.union([
-  z.object({ code: z.literal("ERR_USER_CANCELLED") }),
-  z.object({ message: z.literal("UserCancelled") }),
-]);
+/** react-native-passkeys marks a dismissed dialog by `message` on Android, and by `code` on iOS. */
+function isCancellation(error: Error & { code?: string }): boolean {
+  return error.message === "UserCancelled" || error.code === "ERR_USER_CANCELLED";
+}
 
 function ignoreCancellation(error: unknown): null {
-  if (cancellationSchema.safeParse(error).success) return null;
+  if (error instanceof Error && isCancellation(error)) return null;
   throw error;
 }
 

@@ -4,7 +4,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { PushToken } from "@/lib/api/generated";
 import { i18n } from "@/lib/i18n";
-import { pushDataSchema, type Push, type PushData, type PushPermission } from "./push";
+import { PUSH_TYPES, type Push, type PushData, type PushPermission } from "./push";
 
 function toPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
   if (status.granted) return "granted";
@@ -15,7 +15,7 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Push
 /** The server names a message's type as its channel. */
 async function createAndroidChannels(): Promise<void> {
   if (Platform.OS !== "android") return;
-  for (const type of pushDataSchema.shape.type.options) {
+  for (const type of PUSH_TYPES) {
     await Notifications.setNotificationChannelAsync(type, {
       name: i18n.t(`alerts.${type}`),
       importance: Notifications.AndroidImportance.DEFAULT,
@@ -34,6 +34,12 @@ async function getToken(): Promise<PushToken> {
   return { token, platform: "ios", apnsEnvironment };
 }
 
+/** Returns null for a type that this version of the app does not know. */
+function parsePushData(data: Record<string, unknown> | undefined): PushData | null {
+  const type = PUSH_TYPES.find((knownType) => knownType === data?.type);
+  return type && typeof data?.refId === "string" ? { type, refId: data.refId } : null;
+}
+
 function subscribeToTaps(handler: (data: PushData) => void): () => void {
   let lastDeliveryKey: string | undefined;
 
@@ -43,7 +49,7 @@ function subscribeToTaps(handler: (data: PushData) => void): () => void {
     if (deliveryKey === lastDeliveryKey) return;
     lastDeliveryKey = deliveryKey;
     Notifications.clearLastNotificationResponse();
-    const { data } = pushDataSchema.safeParse(notification.request.content.data);
+    const data = parsePushData(notification.request.content.data);
     if (data) handler(data);
   }
 

@@ -1,13 +1,13 @@
-import { z } from "zod";
 import type { PushToken } from "@/lib/api/generated";
 
-export const pushDataSchema = z.object({
-  type: z.enum(["price_drop", "creator_post"]),
-  /** A product id or a video id. */
-  refId: z.string(),
-});
+export const PUSH_TYPES = ["price_drop", "creator_post"] as const;
 
-export type PushData = z.output<typeof pushDataSchema>;
+export interface PushData {
+  type: (typeof PUSH_TYPES)[number];
+  /** A product id or a video id. */
+  refId: string;
+}
+
 export type PushPermission = "granted" | "denied" | "undetermined";
 
 export interface Push {

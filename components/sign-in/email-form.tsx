@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
-import { z } from "zod";
 import { Button } from "@/components/ui/button";
 import { ErrorMessage, RequestError } from "@/components/ui/error-message";
 import { MAX_FONT_SCALE, Text } from "@/components/ui/text";
 import { useSendEmailCode } from "@/hooks/account/use-sign-in";
 import { useThemeColors } from "@/hooks/use-theme-colors";
+import { hasErrorCode } from "@/lib/api/errors";
 import { mergeClassNames } from "@/lib/class-names";
-
-const emailSchema = z.string().trim().toLowerCase().pipe(z.email());
 
 interface EmailFormProps {
   initialEmail: string;
@@ -21,14 +19,17 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
   const colors = useThemeColors();
   const sendCode = useSendEmailCode();
   const [text, setText] = useState(initialEmail);
-  const [refusedText, setRefusedText] = useState<string>();
-  const isInvalid = text === refusedText;
+  // The server alone decides what a valid address is.
+  const isInvalid = hasErrorCode(sendCode.error, "invalid_request");
+
+  function changeText(newText: string): void {
+    setText(newText);
+    if (sendCode.isError) sendCode.reset();
+  }
 
   function submitEmail(): void {
-    if (sendCode.isPending) return;
-    const { data: email } = emailSchema.safeParse(text);
-    if (email) sendCode.mutate(email, { onSuccess: () => onCodeSent(email) });
-    else setRefusedText(text);
+    const email = text.trim();
+    if (!sendCode.isPending) sendCode.mutate(email, { onSuccess: () => onCodeSent(email) });
   }
 
   return (
@@ -38,10 +39,9 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
         <TextInput
           aria-label={t("signIn.email")}
           placeholder={t("signIn.emailPlaceholder")}
-          placeholderTextColor={colors.secondary}
           selectionColor={colors.primary}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           onSubmitEditing={submitEmail}
           inputMode="email"
           autoComplete="email"
@@ -50,7 +50,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
           enterKeyHint="send"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={mergeClassNames(
-            "min-h-[52px] rounded-2xl border bg-surface px-4 font-body text-[16px] text-foreground outline-none",
+            "min-h-[52px] rounded-2xl border bg-surface px-4 font-body text-[16px] text-foreground outline-none placeholder:text-secondary",
             isInvalid ? "border-danger" : "border-border focus:border-foreground",
           )}
         />

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import type { SignInResult } from "@/lib/api/generated";
 import { readResponse } from "@/lib/api/read-response";
 import { queryKeys } from "@/lib/query/keys";
+import { setServerReachable } from "@/lib/stores/connection";
 import { useRuntime } from "../use-runtime";
 
 interface EmailCode {
@@ -12,6 +13,8 @@ interface EmailCode {
 function useStartSession(): (result: SignInResult) => void {
   const { sessionStore, queryClient } = useRuntime();
   return ({ user, accessToken, refreshToken }) => {
+    // After an earlier timeout, the blocked action would otherwise be refused as offline.
+    setServerReachable(true);
     queryClient.setQueryData(queryKeys.user(user.id), user);
     sessionStore.setState({ session: { userId: user.id, accessToken, refreshToken } });
   };

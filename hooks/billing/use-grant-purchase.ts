@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { readResponse } from "@/lib/api/read-response";
 import { queryKeys } from "@/lib/query/keys";
+import { setServerReachable } from "@/lib/stores/connection";
 import type { Purchase } from "@/services/billing";
 import { useRuntime } from "../use-runtime";
 
@@ -11,6 +12,7 @@ export function useGrantPurchase(): (purchase: Purchase) => Promise<unknown> {
     mutationFn: ({ storeReceipt }: Purchase) =>
       readResponse(api.POST("/me/entitlement", { body: storeReceipt })),
     onSuccess: async (user, purchase) => {
+      setServerReachable(true);
       const queryKey = queryKeys.user(user.id);
       // Closing the store's sheet starts a refetch, whose reply may predate the grant.
       await queryClient.cancelQueries({ queryKey });

@@ -1,7 +1,7 @@
 import type { ErrorResponse } from "./generated";
 
 /** "unreachable" covers a network failure, a timeout, and a reply that is not from the API. */
-export type ApiErrorCode = ErrorResponse["code"] | "unreachable";
+type ApiErrorCode = ErrorResponse["code"] | "unreachable";
 
 export class ApiError extends Error {
   constructor(

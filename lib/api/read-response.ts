@@ -1,4 +1,4 @@
-import { useConnectionStore } from "../stores/connection";
+import { setServerReachable } from "../stores/connection";
 import { ApiError } from "./errors";
 import type { ErrorResponse } from "./generated";
 
@@ -10,7 +10,7 @@ interface ApiResult<Data> {
 
 function reportUnreachable(cause: unknown): never {
   if (cause instanceof ApiError) throw cause;
-  useConnectionStore.setState({ isServerReachable: false });
+  setServerReachable(false);
   throw new ApiError("unreachable", `API is unreachable: ${String(cause)}`);
 }
 

@@ -1,14 +1,12 @@
 import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { hasErrorCode } from "../api/errors";
-import { useConnectionStore } from "../stores/connection";
+import { setServerReachable } from "../stores/connection";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "../time";
 import { MAX_CACHE_AGE_MS } from "./persistence";
 
 /** An API that cannot reach its database serves nothing, so the app treats it as unreachable. */
 function handleQueryError(error: Error): void {
-  if (hasErrorCode(error, "service_unavailable")) {
-    useConnectionStore.setState({ isServerReachable: false });
-  }
+  if (hasErrorCode(error, "service_unavailable")) setServerReachable(false);
 }
 
 export function createQueryClient(): QueryClient {

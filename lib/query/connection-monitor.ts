@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import type { ApiClient } from "../api/client";
 import { readResponse } from "../api/read-response";
-import { selectIsOffline, useConnectionStore } from "../stores/connection";
+import { selectIsOffline, setServerReachable, useConnectionStore } from "../stores/connection";
 
 const HEALTH_CHECK_INTERVAL_MS = 4000;
 
@@ -11,7 +11,7 @@ async function checkServerRecovery(api: ApiClient): Promise<void> {
   const { hasNetwork, isServerReachable } = useConnectionStore.getState();
   if (isServerReachable || !hasNetwork || !focusManager.isFocused()) return;
   const health = await readResponse(api.GET("/health")).catch(() => null);
-  if (health) useConnectionStore.setState({ isServerReachable: true });
+  if (health) setServerReachable(true);
 }
 
 /**

@@ -13,3 +13,7 @@ export const useConnectionStore = create<ConnectionState>(() => ({
 export function selectIsOffline(state: ConnectionState): boolean {
   return !state.hasNetwork || !state.isServerReachable;
 }
+
+export function setServerReachable(isServerReachable: boolean): void {
+  useConnectionStore.setState({ isServerReachable });
+}

@@ -5,7 +5,7 @@ import { create } from "zustand";
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
 
-export interface Toast {
+interface Toast {
   icon: IoniconsIconName;
   message: string;
   action?: { label: string; onPress: () => void };

@@ -42,16 +42,16 @@ it("names the blocked product", async () => {
 });
 
 it("explains an invalid address", async () => {
-  await openSignIn();
+  await openSignIn({ "POST /auth/email/start": replyWithError(400, "invalid_request") });
 
   await requestCode("ada@");
 
   expect(screen.getByText("Enter an email address like ada@example.com")).toBeVisible();
 });
 
-it("submits a pasted code with the normalized address", async () => {
+it("submits a pasted code with the trimmed address", async () => {
   const { api } = await openSignIn();
-  await requestCode(" Ada@Example.com ");
+  await requestCode(" ada@example.com ");
 
   await typeText("6-digit code", "482 915");
 
@@ -96,6 +96,20 @@ it("resumes the blocked save exactly once", async () => {
   await signIn();
 
   expect(api.getRequests(SAVE_ROUTE)).toMatchObject([{ authorization: "Bearer access-1" }]);
+});
+
+it("resumes the save when the code is accepted on a retry", async () => {
+  const failRequest = () => Promise.reject(new Error("timed out"));
+  const { api } = await openSignIn({
+    "POST /auth/email/verify": failRequest,
+    "GET /health": failRequest,
+  });
+  await signIn();
+  api.replies["POST /auth/email/verify"] = signInResult;
+
+  await pressControl("Try again");
+
+  expect(api.getRequests(SAVE_ROUTE)).toHaveLength(1);
 });
 
 it("resumes the save when a new user closes the passkey offer", async () => {

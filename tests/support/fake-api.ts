@@ -30,5 +30,9 @@ export function installFakeApi(replies) {
     return result instanceof Response ? result : Response.json(result);
   };
 
-  return { replies, getRequests: (route) => requests.filter((request) => request.route === route) };
+  return {
+    replies,
+    requests,
+    getRequests: (route) => requests.filter((request) => request.route === route),
+  };
 }
