@@ -46,7 +46,7 @@ module.exports = defineConfig(
   {
     ignores: [
       "server",
-      "dist",
+      "**/dist",
       "ios",
       "android",
       "**/.expo",

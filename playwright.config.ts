@@ -1,8 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import which from "which";
+import { API_PORT, PREVIEW_PORT } from "./e2e/support/ports";
 
-const API_PORT = 4100;
-const PREVIEW_PORT = 4102;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 export default defineConfig({
@@ -13,14 +12,13 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: true,
   reporter: "list",
-  metadata: { apiPort: API_PORT },
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     screenshot: "only-on-failure",
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      executablePath: which.sync(String(process.env.CHROMIUM_PATH ?? "chromium")),
       // No test may depend on, or reach, an outside host.
       args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1"],
     },
@@ -45,6 +43,6 @@ export default defineConfig({
       timeout: 180_000,
       gracefulShutdown: { signal: "SIGTERM", timeout: 30_000 },
     },
-    { command: `npx sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`, url: PREVIEW_URL },
+    { command: `npm run serve:preview -- --port ${PREVIEW_PORT}`, url: PREVIEW_URL },
   ],
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
+import { API_PORT, CONSOLE_PORT } from "./ports";
 
 export function createEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
@@ -7,10 +8,11 @@ export function createEmail() {
 
 /** Arranges a test's data through the API and the dev console. */
 export class Backend {
-  constructor(request, apiPort) {
+  apiUrl = `http://localhost:${API_PORT}`;
+  consoleUrl = `http://localhost:${CONSOLE_PORT}/console`;
+
+  constructor(request) {
     this.request = request;
-    this.apiUrl = `http://localhost:${apiPort}`;
-    this.consoleUrl = `http://localhost:${apiPort + 1}/console`;
   }
 
   async callApi(method, path, { session, data } = {}) {
