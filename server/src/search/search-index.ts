@@ -11,9 +11,13 @@ import {
 import { creators } from "../db/schema/videos.js";
 import { listNameTerms, listTerms } from "./terms.js";
 
-/** Terms hold only letters and digits, so joining them gives a tsvector literal. */
+/**
+ * Terms hold only letters and digits, so joining them gives a tsvector literal. It includes their
+ * initials, which `buildTsquery` matches in place of one-character prefixes.
+ */
 function toTsvector(terms: string[]): string {
-  return [...new Set(terms)].join(" ");
+  const initials = terms.map((term) => term.charAt(0));
+  return [...new Set([...terms, ...initials])].join(" ");
 }
 
 async function loadTermsByBrandId(db: Queryable): Promise<Map<string, string[]>> {

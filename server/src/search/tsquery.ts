@@ -10,9 +10,14 @@ export interface Correction {
 /** Whether a word must equal a search term or only start one. */
 export type MatchType = "term" | "prefix";
 
+/** Initials are indexed as terms, because the prefix "s:*" would read a large part of the index. */
+function toPrefixOperand(word: string): string {
+  return word.length === 1 ? word : `${word}:*`;
+}
+
 /** Requires all of `words`, e.g. "lip:* & oil:*". */
 export function buildTsquery(words: string[], matchType: MatchType): string {
-  return words.map((word) => (matchType === "prefix" ? `${word}:*` : word)).join(" & ");
+  return words.map((word) => (matchType === "prefix" ? toPrefixOperand(word) : word)).join(" & ");
 }
 
 /**

@@ -39,7 +39,7 @@ describe("matching", () => {
 
   describe.each([
     ["Anti-Aging Cream", ["loreal", "l'oreal", "L’ORÉAL", "l oreal", "antiaging", "anti aging"]],
-    ["Grip Primer", ["elf", "e.l.f.", "e l f", "gr", "primer elf", "efl", "elf primre"]],
+    ["Grip Primer", ["elf", "e.l.f.", "e l f", "gr", "g p", "primer elf", "efl", "elf primre"]],
     ["Rosehip Face Oil", ["fenn and tarrow", "fenn & tarrow", "fenn&tarrow", "faceoil"]],
     ["Curl Custard", ["wrennas", "wrenna's", "wrenna", "wrenas"]],
     ["Daily Veil SPF 50", ["spf50", "spf 50", "sfp 50"]],
