@@ -65,19 +65,6 @@ async function readCatalog(path: string): Promise<CatalogProduct[]> {
   return products;
 }
 
-async function* readVideos(path: string): AsyncGenerator<Video> {
-  const file = await open(path);
-  let lineNumber = 0;
-  for await (const line of file.readLines()) {
-    lineNumber += 1;
-    const json = line.trim();
-    if (json === "") continue;
-    yield withErrorLocation(`${path}: line ${lineNumber}`, () => {
-      return parseRecord(videoSchema, JSON.parse(json));
-    });
-  }
-}
-
 function formatPrediction(index: CatalogIndex, video: Video): string {
   const captions = removeRepeatedLines(video.captions ?? []);
   const { mentions } = extractMentions(index, { ...video, captions });
@@ -89,6 +76,20 @@ function formatPrediction(index: CatalogIndex, video: Video): string {
   });
 }
 
+async function printPredictions(index: CatalogIndex, videosPath: string): Promise<void> {
+  const file = await open(videosPath);
+  let lineNumber = 0;
+  for await (const line of file.readLines()) {
+    lineNumber += 1;
+    const json = line.trim();
+    if (json === "") continue;
+    const prediction = withErrorLocation(`${videosPath}: line ${lineNumber}`, () => {
+      return formatPrediction(index, parseRecord(videoSchema, JSON.parse(json)));
+    });
+    printResult(prediction);
+  }
+}
+
 export function createExtractCommand(): Command {
   return new Command("extract")
     .description("print each video's mentions as one JSON line, without using the database")
@@ -96,8 +97,6 @@ export function createExtractCommand(): Command {
     .requiredOption("--videos <file>", "JSON Lines of { videoId, title, description, captions? }")
     .action(async (options: { catalog: string; videos: string }) => {
       const index = buildCatalogIndex(await readCatalog(options.catalog), []);
-      for await (const video of readVideos(options.videos)) {
-        printResult(formatPrediction(index, video));
-      }
+      await printPredictions(index, options.videos);
     });
 }

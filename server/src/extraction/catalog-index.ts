@@ -8,7 +8,6 @@ import {
 } from "./matching/product-names.js";
 import { computeWordStatistics, type WordStatistics } from "./matching/word-weights.js";
 import { tokenizeText } from "./text/tokens.js";
-import { getWordForms } from "./text/word-forms.js";
 import type { BrandAlias, CatalogProduct } from "./types.js";
 
 /** Brands by the first and second stem of a name, to find a product named without its brand. */
@@ -20,9 +19,6 @@ export interface CatalogIndex {
   vocabulariesByBrand: Map<string, BrandVocabulary>;
   namePrefixes: NamePrefixIndex;
 }
-
-/** A brand name that this many brands use in product names, such as "essence", is a common word. */
-const MIN_COMMON_WORD_BRAND_COUNT = 5;
 
 function indexNamePrefixes(products: IndexedProduct[]): NamePrefixIndex {
   const namePrefixes: NamePrefixIndex = new Map();
@@ -57,10 +53,6 @@ export function buildCatalogIndex(products: CatalogProduct[], aliases: BrandAlia
     [...productsByBrand.values()].map((group) => group.flatMap((product) => product.tokens)),
   );
   const brandIndex = buildBrandIndex([...productsByBrand.keys()], aliases);
-  for (const key of brandIndex.keys.values()) {
-    const brandCount = statistics.brandCountsByStem.get(getWordForms(key.text).stem) ?? 0;
-    key.isCommonWord ||= brandCount >= MIN_COMMON_WORD_BRAND_COUNT;
-  }
 
   const vocabulariesByBrand = new Map<string, BrandVocabulary>();
   const indexedGroups: IndexedProduct[][] = [];

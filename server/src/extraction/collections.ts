@@ -3,7 +3,3 @@ export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, v
   if (group) group.push(value);
   else groups.set(key, [value]);
 }
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}

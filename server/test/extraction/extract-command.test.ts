@@ -65,6 +65,11 @@ it.each([
     { catalog: `${CATALOG}p2,Pomlo,Tote,bags,9\n` },
     /catalog\.csv: line 3: category is "bags"/,
   ],
+  [
+    "an oversized text",
+    { videos: VIDEO.replace("#ad", "a".repeat(10_001)) },
+    /line 1: title must have at most/,
+  ],
   ["a short row", { catalog: `${CATALOG}p2,Pomlo\n` }, /catalog\.csv: .*line 3/],
   ["an empty catalog", { catalog: "" }, /catalog\.csv: the catalog has no products/],
 ])("locates %s", async (_case, files, expectedMessage) => {

@@ -16,6 +16,10 @@ it.each([
   ["PR samples are marked **", ["serum"]],
   ["* = affiliate link, ** = gifted", ["serum"]],
   ["* gifted ** affiliate link", ["lip-oil"]],
+  ["Gifted*", ["lip-oil"]],
+  ["Products marked * were sent to me by PR companies", ["lip-oil"]],
+  ["*Ad - affiliate link", []],
+  ["* Some products were sent to me", []],
   ["* = affiliate link", []],
   ["† = gifted", []],
 ])("follows the legend: %s", (legend, expectedIds) => {

@@ -22,6 +22,9 @@ describe("in a description", () => {
     ["a brand that is a common word", "Fresh Petal Dew Toner", "toner"],
     ["the plain product among its variants", "Pomlo Big Flutter", "mascara"],
     ["a distinctive name without its brand", "Big Flutter Mascara", "mascara"],
+    ["a short name with a shade", "Ochrene Second Dawn Fair Neutral", "concealer"],
+    ["a shade named like another product", "Ochrene Canyon Palette - Second Dawn", "palette"],
+    ["the brand inside the name", "Meadow Fenn & Tarrow Shampoo", "shampoo"],
     ["a variant that is named", "Pomlo Big Flutter Mascara waterproof", "mascara-waterproof"],
   ])("finds %s", (_case, description, expectedId) => {
     expect(listVisibleIds({ description })).toEqual([expectedId]);
@@ -33,6 +36,9 @@ describe("in a description", () => {
     ["another type in the same line", "Ochrene Second Dawn Foundation"],
     ["another line of the same type", "Pomlo Marshmallow Lip Oil"],
     ["a fragrance's flanker", "Orvélie Low Tide Intense"],
+    ["a fragrance in another concentration", "Orvélie Low Tide Eau de Toilette"],
+    ["a line that starts with an everyday word", "Pomlo Love Flutter Mascara"],
+    ["clothing named like a fragrance", "Orvélie Low Tide Dress"],
     ["a brush named after a product", "Ochrene Second Dawn Concealer Brush"],
     ["the same name from another brand", "Zarnell Big Flutter Mascara"],
     ["a name labelled with another brand", "Zarnell: Big Flutter Mascara"],
@@ -87,6 +93,18 @@ describe("in captions", () => {
     ],
   ])("finds %s", (_case, cues) => {
     expect(listVisibleIds({ captions: createCaptions(cues) })).toEqual(["lip-oil"]);
+  });
+
+  it("finds a brand that is a common word after 'and'", () => {
+    const captions = createCaptions({ 5: "i packed some cotton pads and fresh petal dew toner" });
+
+    expect(listVisibleIds({ captions })).toEqual(["toner"]);
+  });
+
+  it("ignores an unnamed purchase from a brand", () => {
+    const captions = createCaptions({ 5: "we walked past pomlo and i got a lip oil" });
+
+    expect(listVisibleIds({ captions })).toEqual([]);
   });
 
   it("does not give a product to the brand that is spoken next", () => {

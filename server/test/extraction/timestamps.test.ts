@@ -56,7 +56,7 @@ it("collapses duplicates to the earliest timestamp", () => {
 });
 
 it("ignores the timestamp of a doubtful duplicate", () => {
-  const doubtfulLine = "0:10 Pomlo is lovely and so is that lip oil";
+  const doubtfulLine = "0:10 Pomlo is where I got that lip oil";
 
   expect(extractFrom({ description: doubtfulLine }).mentions[0].confidence).toBeLessThan(0.7);
   expect(getTimestamps({ description: `${doubtfulLine}\n2:00 Pomlo Jelly Lip Oil` })).toEqual({

@@ -1,6 +1,6 @@
 import type { CatalogIndex } from "../catalog-index.js";
-import type { Passage } from "../text/passages.js";
-import { isConnector, type Span } from "../text/tokens.js";
+import { getSpanTokens, type Passage } from "../text/passages.js";
+import { isConnector, type Span, type Token } from "../text/tokens.js";
 import { isBrandSuffix } from "./brand-index.js";
 import type { BrandMatch } from "./find-brands.js";
 
@@ -23,10 +23,19 @@ export interface Anchor extends Span {
 
 export type BrandMatchesByPassage = Map<Passage, BrandMatch[]>;
 
+/** The less certain the brand is, the more evidence the name has to give. */
+export const MIN_EVIDENCE: Record<Anchor["type"], number> = {
+  exact: 0.45,
+  heading: 0.5,
+  featured: 0.8,
+  misspelt: 0.8,
+  commonWord: 0.9,
+  elsewhere: 1.25,
+  absent: 2,
+};
+
 const MAX_TOKENS_BEFORE_BRAND = 10;
 const MAX_TOKENS_AFTER_BRAND = 14;
-/** Bounds the work on text that is nothing but product names. */
-const MAX_ANCHOR_COUNT = 5000;
 const MAX_PREFIX_TOKEN_COUNT = 4;
 /** In a video with so few brands, any line may name one of their products. */
 const MAX_FEATURED_BRAND_COUNT = 3;
@@ -39,14 +48,28 @@ function listExactBrands(matches: BrandMatch[]): string[] {
   return [...new Set(matches.flatMap((match) => (match.type === "exact" ? match.brands : [])))];
 }
 
+/** Whether a brand's name is also a word in the product names of `brands`: "Pur" in "Rouge Pur". */
+function isProductWord(index: CatalogIndex, brands: string[], tokens: Token[]): boolean {
+  return brands.some((brand) => {
+    const stems = index.vocabulariesByBrand.get(brand)?.productsByStem;
+    return tokens.every((token) => stems?.has(token.stem));
+  });
+}
+
 /** A brand's window ends at the neighbouring brands. */
-function anchorBrandMatches(passage: Passage, matches: BrandMatch[]): Anchor[] {
-  return matches.map((match, index) => {
+function anchorBrandMatches(
+  index: CatalogIndex,
+  passage: Passage,
+  matches: BrandMatch[],
+): Anchor[] {
+  return matches.map((match, matchIndex) => {
     const neighbors = matches
-      .slice(Math.max(index - MAX_TOKENS_BEFORE_BRAND, 0), index + MAX_TOKENS_AFTER_BRAND)
-      .filter(({ type }) => type === "exact");
+      .slice(Math.max(matchIndex - MAX_TOKENS_BEFORE_BRAND, 0), matchIndex + MAX_TOKENS_AFTER_BRAND)
+      .filter((other) => other.type === "exact" && other !== match)
+      .filter((other) => !isProductWord(index, match.brands, getSpanTokens(passage, other)));
     const previousEnd = neighbors.findLast(({ end }) => end <= match.start)?.end ?? 0;
-    const nextStart = neighbors.find(({ start }) => start >= match.end)?.start ?? Infinity;
+    const nextStart =
+      neighbors.find(({ start }) => start >= match.end)?.start ?? passage.tokens.length;
     const window = {
       start: Math.max(match.start - MAX_TOKENS_BEFORE_BRAND, previousEnd),
       end: Math.min(match.end + MAX_TOKENS_AFTER_BRAND, nextStart),
@@ -128,22 +151,30 @@ function anchorHeadingBrands(brandMatches: BrandMatchesByPassage): Anchor[] {
   return anchors;
 }
 
+/** Lists the brands that a video is about: all of them if they are few, or else those in its title. */
+function listFeaturedBrands(brandMatches: BrandMatchesByPassage): string[] {
+  const titleMatches = [...brandMatches].flatMap(([{ source }, matches]) =>
+    source === "title" ? matches : [],
+  );
+  const brandLists = [[...brandMatches.values()].flat(), titleMatches].map(listExactBrands);
+  return brandLists.find((brands) => brands.length <= MAX_FEATURED_BRAND_COUNT) ?? [];
+}
+
 export function findAnchors(index: CatalogIndex, brandMatches: BrandMatchesByPassage): Anchor[] {
-  const videoBrands = listExactBrands([...brandMatches.values()].flat());
-  const videoBrandSet = new Set(videoBrands);
-  const featuredBrands = videoBrands.length <= MAX_FEATURED_BRAND_COUNT ? videoBrands : [];
+  const videoBrands = new Set([...brandMatches.values()].flat().flatMap((match) => match.brands));
+  const featuredBrands = listFeaturedBrands(brandMatches);
   const anchors = [...brandMatches].flatMap(([passage, matches]) => {
-    const brandAnchors = anchorBrandMatches(passage, matches);
+    const brandAnchors = anchorBrandMatches(index, passage, matches);
     const isListItem =
       passage.source !== "captions" && passage.tokens.length <= MAX_TOKENS_AFTER_BRAND;
     if (isListItem && listExactBrands(matches).length > 0) return brandAnchors;
     return [
       ...brandAnchors,
-      ...anchorNamePrefixes(index, passage, matches, videoBrandSet),
+      ...anchorNamePrefixes(index, passage, matches, videoBrands),
       createEmptyAnchor(passage, 0, featuredBrands, "featured"),
     ];
   });
-  return [...anchorHeadingBrands(brandMatches), ...anchors]
-    .filter(({ brands, passage }) => brands.length > 0 && !passage.isOtherVideoTitle)
-    .slice(0, MAX_ANCHOR_COUNT);
+  return [...anchorHeadingBrands(brandMatches), ...anchors].filter(
+    ({ brands, passage }) => brands.length > 0 && !passage.isOtherVideoTitle,
+  );
 }

@@ -106,8 +106,17 @@ export function buildBrandIndex(brands: string[], aliases: BrandAlias[]): BrandI
     keysByFirstLetters: new Map(),
     keysByPhoneticCode: new Map(),
   };
+  // Creators mix up sister brands, such as Pomlo Beauty and Pomlo Skin.
+  const families = new Map<string, string[]>();
   for (const brand of brands)
-    addForms(index, listNameForms(brand.replaceAll("&", " and ")), [brand]);
+    appendToGroup(families, getKeyText(listNameForms(brand).at(-1) ?? []), brand);
+  for (const family of families.values()) {
+    addForms(
+      index,
+      family.flatMap((brand) => listNameForms(brand.replaceAll("&", " and "))),
+      family,
+    );
+  }
 
   const nameGroups = [
     ...Object.entries(builtInAliases).map(([brand, brandAliases]) => [brand, ...brandAliases]),

@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
 import brandWords from "../data/brand-words.json" with { type: "json" };
-import { isClauseStart, isFunctionWord, type Span, type Token } from "../text/tokens.js";
+import { isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import {
   getFirstLetters,
   getKeyPart,
@@ -9,6 +9,7 @@ import {
   type BrandIndex,
   type BrandKey,
 } from "./brand-index.js";
+import { isGenericWord } from "./word-weights.js";
 
 export interface BrandMatch extends Span {
   brands: string[];
@@ -59,17 +60,12 @@ export function matchBrandKey(
     if (!token || (text !== "" && token.boundary === "sentence")) return match;
     const part = getKeyPart(token);
     text += part;
+    if (text === "") return undefined;
     const mayBePossessive = part.endsWith("s");
     const key =
       index.keys.get(text) ?? (mayBePossessive ? index.keys.get(text.slice(0, -1)) : undefined);
     if (key && part !== "") {
-      const hasSuffix = !isClauseStart(tokens, end) && tokens[end]?.word === "cosmetic";
-      match = {
-        start,
-        end,
-        brands: key.brands,
-        type: key.isCommonWord && !hasSuffix ? "commonWord" : "exact",
-      };
+      match = { start, end, brands: key.brands, type: key.isCommonWord ? "commonWord" : "exact" };
     }
     if (!index.prefixes.has(text)) return match;
   }
@@ -90,7 +86,7 @@ function findNearKey(
 
 function findMisspeltKey(index: BrandIndex, tokens: Token[]): BrandKey | undefined {
   const text = getKeyText(tokens);
-  if (text.length < MIN_MISSPELT_LENGTH) return undefined;
+  if (text.length < MIN_MISSPELT_LENGTH || tokens.every(isGenericWord)) return undefined;
   const mistypedKey = findNearKey(
     index.keysByFirstLetters.get(getFirstLetters(text)),
     text,

@@ -1,12 +1,12 @@
 import type { CatalogIndex } from "../catalog-index.js";
 import { appendToGroup } from "../collections.js";
+import { scoreCandidate, type Candidate } from "../scoring/score-candidate.js";
 import type { Passage } from "../text/passages.js";
 import type { Span } from "../text/tokens.js";
 import { MIN_VISIBLE_CONFIDENCE } from "../types.js";
 import { alignNames } from "./align-names.js";
 import { findAnchors, hasBrandTokens, type BrandMatchesByPassage } from "./anchors.js";
 import type { IndexedProduct } from "./product-names.js";
-import { scoreCandidates, type Candidate } from "./score-candidates.js";
 import { compareCandidates, selectCandidates, type Selection } from "./select-candidates.js";
 
 /** One occurrence of a product in a passage. The span includes the brand. */
@@ -56,7 +56,8 @@ export function findProducts(
 ): ProductMatch[] {
   const candidatesByPassage = new Map<Passage, Candidate[]>();
   for (const anchor of findAnchors(index, brandMatches)) {
-    for (const candidate of scoreCandidates(alignNames(index, anchor), index.statistics)) {
+    for (const alignment of alignNames(index, anchor)) {
+      const candidate = scoreCandidate(index, alignment);
       if (candidate.score >= MIN_SCORE)
         appendToGroup(candidatesByPassage, anchor.passage, candidate);
     }

@@ -7,10 +7,12 @@ import { matchBrandKey, type BrandMatch } from "./find-brands.js";
 import {
   detectProductType,
   isAccessory,
+  isQualifier,
+  isTypeWord,
   isVariantWord,
   type ProductType,
 } from "./product-types.js";
-import { getWordWeight, type WordStatistics } from "./word-weights.js";
+import { getWordWeight, isGenericWord, type WordStatistics } from "./word-weights.js";
 
 export interface NameTerm {
   word: string;
@@ -21,7 +23,10 @@ export interface NameTerm {
   omissionCost: number;
   /** Whether the name is complete without it. */
   isOptional: boolean;
+  isRare: boolean;
+  isGeneric: boolean;
   isVariant: boolean;
+  isQualifier: boolean;
 }
 
 export interface IndexedProduct {
@@ -29,9 +34,7 @@ export interface IndexedProduct {
   brand: string;
   terms: NameTerm[];
   type: ProductType;
-  isFragrance: boolean;
-  /** Whether the brand stands inside the name, as in "Bleu de Chanel Parfum". */
-  containsBrand: boolean;
+  category: CatalogProduct["category"];
 }
 
 export interface TokenizedProduct extends CatalogProduct {
@@ -42,25 +45,58 @@ export interface TokenizedProduct extends CatalogProduct {
 const POSITION_DECAY = 0.8;
 const BASE_OMISSION_COST = 0.2;
 const OPTIONAL_COST_FACTOR = 0.15;
+const MIN_RARE_WORD_WEIGHT = 0.85;
 /** Where a retailer's subtitle starts, e.g. " with Peptides", " - Holiday Edition" or " SPF 30". */
-const SUBTITLE_PATTERN = /\s(?:with|for|pour|spf|broad spectrum|eau de)\b|\s?[-–—]\s|\s\(/i;
+const SUBTITLE_PATTERN =
+  /\s(?:with(?! me| you)|for|pour|spf|broad spectrum|eau de)\b|\s?[-–—]\s|\s\(/i;
 const OPTIONAL_WORDS = createWordSet(words.optionalWords);
+
+export function hasStem({ terms }: IndexedProduct, stem: string | undefined): boolean {
+  return terms.some((term) => term.stem === stem);
+}
 
 function computeOmissionCost(weight: number, position: number, isOptional: boolean): number {
   const cost = (BASE_OMISSION_COST + weight) * POSITION_DECAY ** position;
   return isOptional ? cost * OPTIONAL_COST_FACTOR : cost;
 }
 
-function findOwnBrand(
-  index: BrandIndex,
-  { brand, tokens }: TokenizedProduct,
-): BrandMatch | undefined {
+/** Returns the tokens of a name without the brand, which some names repeat: "Pomlo Lip Oil". */
+function removeOwnBrand(index: BrandIndex, { brand, tokens }: TokenizedProduct): Token[] {
   for (let start = 0; start < tokens.length; start += 1) {
     const match = matchBrandKey(index, tokens, start);
     const isWholeName = start === 0 && match?.end === tokens.length;
-    if (match?.type === "exact" && match.brands.includes(brand) && !isWholeName) return match;
+    if (match?.type === "exact" && match.brands.includes(brand) && !isWholeName) {
+      return tokens.toSpliced(start, match.end - start);
+    }
   }
-  return undefined;
+  return tokens;
+}
+
+/** A subtitle follows the type, so "Cloudnest for Oily Skin Primer" has none. */
+function findSubtitleOffset({ name, tokens, category }: TokenizedProduct): number {
+  const offset = SUBTITLE_PATTERN.exec(name)?.index ?? Infinity;
+  const precedesType = (tokens.find(isTypeWord)?.startOffset ?? 0) > offset;
+  return precedesType && category !== "fragrance" ? Infinity : offset;
+}
+
+function createTerm(
+  token: Token,
+  position: number,
+  isOptional: boolean,
+  statistics: WordStatistics,
+): NameTerm {
+  const weight = getWordWeight(statistics, token);
+  return {
+    word: token.word,
+    stem: token.stem,
+    weight,
+    omissionCost: computeOmissionCost(isNumber(token) ? 0 : weight, position, isOptional),
+    isOptional,
+    isRare: weight >= MIN_RARE_WORD_WEIGHT,
+    isGeneric: isGenericWord(token),
+    isVariant: isVariantWord(token),
+    isQualifier: isQualifier(token),
+  };
 }
 
 export function indexProduct(
@@ -68,31 +104,20 @@ export function indexProduct(
   brandIndex: BrandIndex,
   statistics: WordStatistics,
 ): IndexedProduct {
-  const ownBrand = findOwnBrand(brandIndex, product);
-  const tokens = ownBrand
-    ? product.tokens.toSpliced(ownBrand.start, ownBrand.end - ownBrand.start)
-    : product.tokens;
-  const subtitleOffset = SUBTITLE_PATTERN.exec(product.name)?.index ?? Infinity;
-  const terms = tokens
-    .filter(
-      (token, index) =>
-        !isConnector(token) && tokens.findIndex(({ stem }) => stem === token.stem) === index,
-    )
-    .map((token, position) => {
-      const { word, stem } = token;
-      const weight = getWordWeight(statistics, token);
-      const isOptional =
-        token.startOffset > subtitleOffset || (position > 0 && OPTIONAL_WORDS.has(word));
-      const omissionCost = computeOmissionCost(isNumber(token) ? 0 : weight, position, isOptional);
-      return { word, stem, weight, omissionCost, isOptional, isVariant: isVariantWord(token) };
-    });
+  const { id, brand, category } = product;
+  const tokens = removeOwnBrand(brandIndex, product);
+  const subtitleOffset = findSubtitleOffset(product);
+  const termTokens = uniqBy(tokens, ({ stem }) => stem).filter((token) => !isConnector(token));
+  const terms = termTokens.map((token, position) => {
+    const isOptional =
+      token.startOffset > subtitleOffset || (position > 0 && OPTIONAL_WORDS.has(token.word));
+    return createTerm(token, position, isOptional, statistics);
+  });
 
-  const isFragrance = product.category === "fragrance";
   // A bundled accessory does not change the type: "Baked Bronzer with Brush".
   const type = detectProductType(
     tokens.filter((token) => token.startOffset < subtitleOffset || !isAccessory(token)),
   );
-  if (isFragrance) type.kinds.push("fragrance");
-  const containsBrand = ownBrand !== undefined && ownBrand.start > 0;
-  return { id: product.id, brand: product.brand, terms, type, isFragrance, containsBrand };
+  if (category === "fragrance") type.kinds.push("fragrance");
+  return { id, brand, category, terms, type };
 }

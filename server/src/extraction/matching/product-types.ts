@@ -27,6 +27,26 @@ for (const [form, words] of Object.entries(productTypes.forms)) {
   for (const word of words) appendToGroup(FORMS_BY_WORD, getWordForms(word).word, form);
 }
 
+/** Words in one group exclude each other: a powder is loose or pressed. */
+const QUALIFIER_GROUPS = new Map(
+  Object.entries(productTypes.qualifiers).flatMap(([group, words]) =>
+    [...createWordSet(words)].map((word) => [word, group]),
+  ),
+);
+
+/** Whether the word tells the products of one line apart, as "eye", "matte" or "pressed" does. */
+export function isQualifier(token: Token): boolean {
+  return QUALIFIER_GROUPS.has(token.word);
+}
+
+export function areOpposites(token: Token, other: { word: string }): boolean {
+  return (
+    isQualifier(token) &&
+    token.word !== other.word &&
+    QUALIFIER_GROUPS.get(token.word) === QUALIFIER_GROUPS.get(other.word)
+  );
+}
+
 export function isTypeWord(token: Token): boolean {
   return TYPE_WORDS.has(token.word);
 }

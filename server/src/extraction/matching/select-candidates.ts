@@ -1,8 +1,14 @@
+import { maxBy } from "es-toolkit";
 import weights from "../data/score-weights.json" with { type: "json" };
+import {
+  measureAmbiguityFeatures,
+  measurePlainnessFeatures,
+} from "../scoring/alternative-features.js";
+import { scoreFeatures } from "../scoring/features.js";
+import type { Candidate } from "../scoring/score-candidate.js";
 import { followsConjunction } from "../text/passages.js";
 import type { Alignment } from "./align-names.js";
 import type { IndexedProduct } from "./product-names.js";
-import type { Candidate } from "./score-candidates.js";
 
 /** The best candidate for some words, and the other products that fit those words about as well. */
 export interface Selection extends Candidate {
@@ -12,14 +18,14 @@ export interface Selection extends Candidate {
 /** Candidates that explain the same words, best first. */
 type CandidateGroup = [Candidate, ...Candidate[]];
 
-const MAX_ALTERNATIVE_SCORE_GAP = 2;
+const MAX_ALTERNATIVE_SCORE_GAP = 2.5;
 const MAX_GROUP_SIZE = 12;
 
 /** Orders candidates best first, preferring one that explains more of the creator's words. */
 export function compareCandidates(left: Candidate, right: Candidate): number {
   const tokenCountDifference =
     right.alignment.tokenIndexes.length - left.alignment.tokenIndexes.length;
-  return right.score - left.score + weights.selection.explainedToken * tokenCountDifference;
+  return right.score - left.score + tokenCountDifference;
 }
 
 /** Whether two names share their first words, as in "Bond Repair Shampoo and Conditioner". */
@@ -61,54 +67,29 @@ function groupCandidates(candidates: Candidate[]): CandidateGroup[] {
   return [...new Set(groupsByToken.values())];
 }
 
-function hasStem({ terms }: IndexedProduct, stem: string | undefined): boolean {
-  return terms.some((term) => term.stem === stem);
-}
-
-function listSameKind(product: IndexedProduct, products: IndexedProduct[]): IndexedProduct[] {
-  return products.filter(({ type }) => type.kinds.at(-1) === product.type.kinds.at(-1));
-}
-
-/** Lists the products that repeat the whole name of `product`, such as its mini size. */
-function listVariants(product: IndexedProduct, products: IndexedProduct[]): IndexedProduct[] {
-  return listSameKind(product, products).filter((other) => {
-    return product.terms.every((term) => term.isOptional || hasStem(other, term.stem));
-  });
-}
-
-/** A short name means its line's main product: the one whose kind and name the others repeat. */
-function scoreCentrality(product: IndexedProduct, products: IndexedProduct[]): number {
-  const repetitionCount =
-    listSameKind(product, products).length * listVariants(product, products).length;
-  return weights.selection.centrality * Math.log(repetitionCount);
-}
-
-/** Variants of one product are no ambiguity, since the plain one is meant. Other products are. */
-function scoreAmbiguity(product: IndexedProduct, products: IndexedProduct[]): number {
-  const sameKindCount = listSameKind(product, products).length;
-  const siblingCount = sameKindCount - listVariants(product, products).length;
-  const hasOtherLine = products.some((other) => {
-    return !hasStem(other, product.terms[0]?.stem) && !hasStem(product, other.terms[0]?.stem);
-  });
-
-  let score = weights.selection.otherKind * (1 - sameKindCount / products.length);
-  score += weights.selection.sibling * (siblingCount / products.length);
-  return hasOtherLine ? score + weights.selection.otherLine : score;
+function getProduct({ alignment }: Candidate): IndexedProduct {
+  return alignment.product;
 }
 
 function selectFromGroup(group: CandidateGroup): Selection {
-  if (group[0].isComplete) {
-    const namesakes = group.filter(({ isComplete }) => isComplete);
-    return { ...group[0], alternatives: namesakes.map(({ alignment }) => alignment.product) };
+  const products = group.map(getProduct);
+  const computeLikelihood = (candidate: Candidate): number => {
+    const plainness = measurePlainnessFeatures(candidate, products);
+    return Math.exp(candidate.score + scoreFeatures(plainness, weights.plainness));
+  };
+  const best = maxBy(group, computeLikelihood);
+  if (best.coverage.isComplete) {
+    const namesakes = group.filter(({ coverage }) => coverage.isComplete);
+    return { ...best, alternatives: namesakes.map(getProduct) };
   }
 
-  const products = group.map(({ alignment }) => alignment.product);
-  const getRank = ({ score, alignment }: Candidate): number =>
-    score + scoreCentrality(alignment.product, products);
-  const best = group.reduce((left, right) => (getRank(right) > getRank(left) ? right : left));
+  const likelihoods = new Map(
+    group.map((candidate) => [getProduct(candidate), computeLikelihood(candidate)]),
+  );
+  const ambiguity = measureAmbiguityFeatures(getProduct(best), likelihoods);
   return {
     ...best,
-    score: best.score + scoreAmbiguity(best.alignment.product, products),
+    score: best.score + scoreFeatures(ambiguity, weights.ambiguity),
     alternatives: products,
   };
 }

@@ -1,5 +1,6 @@
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import disclosures from "../data/disclosures.json" with { type: "json" };
+import { isTypeWord } from "../matching/product-types.js";
 import { getSeparator, getSpanText, getSpanTokens, type Passage } from "../text/passages.js";
 import { buildPhraseIndex, findPhrases, type PhraseIndex } from "../text/phrases.js";
 import {
@@ -8,6 +9,7 @@ import {
   hasWord,
   isClauseStart,
   isFunctionWord,
+  isNumber,
   type Span,
   type Token,
 } from "../text/tokens.js";
@@ -43,7 +45,8 @@ export interface Cue extends Span, CueType {
 // Automatic captions have no punctuation, so a sentence there is a few words each way.
 const MAX_SENTENCE_TOKEN_COUNTS = { title: 25, description: 25, captions: 8 };
 /** E.g. "pomlopartner", "sponsoredbypomlo" or "giftedbypomlo". */
-const SPONSOR_HASHTAG_PATTERN = /^(?:(?:sponsored|gifted)by(.+)|(.+)(?:partner|ambassador))$/;
+const SPONSOR_HASHTAG_PATTERN =
+  /^(?:(?:sponsored|gifted)by(.+)|(.+)(?:partner|ambassador|sponsored|gifted))$/;
 const NEGATIONS = createWordSet(disclosureWords.negations);
 const NEGATION_TERMINATORS = createWordSet(disclosureWords.negationTerminators);
 const NEGATED_WORDS = createWordSet([
@@ -68,7 +71,7 @@ const NAMING_PHRASES = indexCuePhrases([
 const UNNAMED_PHRASES = indexCuePhrases(["unnamed", "label"]);
 
 function followsSlash(passage: Passage, index: number): boolean {
-  return getSeparator(passage, index) === "/";
+  return getSeparator(passage, index).trimEnd() === "/";
 }
 
 function isDelimited(passage: Passage, index: number): boolean {
@@ -95,20 +98,27 @@ export function isNegated({ passage, sentence, start }: Cue): boolean {
   return NEGATIONS.has(nearestToken?.word ?? "");
 }
 
-/** Whether a label is a hashtag, is set off by punctuation, or is a capital "AD" in a title. */
+/** Whether a label is a hashtag, is set off by punctuation, or starts or ends a clause as "AD". */
 function isStandalone(cue: Cue): boolean {
   const { passage, start, end } = cue;
-  const { tokens, text, source } = passage;
-  const token = tokens[start];
-  const isPlural = token?.folded !== token?.word;
-  if (isPlural) return false;
-  if (token?.type === "hashtag") return true;
+  const { tokens, text } = passage;
+  if (tokens[start]?.type === "hashtag") return true;
 
-  const opensClause = isDelimited(passage, start) || tokens[start - 1]?.type !== "word";
+  const previous = tokens[start - 1];
+  const opensClause = isDelimited(passage, start) || previous?.type !== "word";
   const closesClause = isDelimited(passage, end) || tokens[end]?.type !== "word";
-  const isCapitalized =
-    source === "title" && getSpanText(passage, cue) === "AD" && text !== text.toUpperCase();
-  return isCapitalized ? opensClause || closesClause : opensClause && closesClause;
+  const isCapitalAd = getSpanText(passage, cue) === "AD" && text !== text.toUpperCase();
+  if (opensClause) return closesClause || isCapitalAd;
+  // E.g. "My routine AD" or "Jelly Lip Oil gifted", but not "79 AD".
+  const followsProduct = cue.compensation === "gifted" && isTypeWord(previous);
+  return closesClause && !isNumber(previous) && (isCapitalAd || followsProduct);
+}
+
+/** "Ads" and "sponsored videos" are a topic, not a disclosure. */
+function isPluralTopic({ passage, end, compensation, syntax }: Cue): boolean {
+  const token = passage.tokens[end - 1];
+  const isPlural = token?.folded === `${token?.word}s`;
+  return isPlural && compensation === "paid" && (syntax === "label" || token.word === "video");
 }
 
 function createCue(passage: Passage, span: Span, type: CueType): Cue {
@@ -125,7 +135,7 @@ function findHashtagCues(passage: Passage): Cue[] {
   passage.tokens.forEach(({ type, folded }, start) => {
     const match = type === "hashtag" ? SPONSOR_HASHTAG_PATTERN.exec(folded) : null;
     if (!match) return;
-    const compensation = folded.startsWith("gifted") ? "gifted" : "paid";
+    const compensation = folded.includes("gifted") ? "gifted" : "paid";
     const cue = createCue(
       passage,
       { start, end: start + 1 },
@@ -140,13 +150,20 @@ export function findCues(passage: Passage): Cue[] {
   const namingPhrases = findPhrases(passage.tokens, NAMING_PHRASES).filter(({ end, value }) => {
     return value.syntax !== "brandAfter" || end < passage.tokens.length;
   });
-  const namingTokens = new Set(namingPhrases.flatMap((span) => getSpanTokens(passage, span)));
+  const namingTokens = new Set(
+    namingPhrases
+      .filter(({ value }) => value.syntax !== "brandBefore")
+      .flatMap((span) => getSpanTokens(passage, span)),
+  );
   // In "this video is sponsored by X", the phrase that names the sponsor wins.
   const unnamedPhrases = findPhrases(passage.tokens, UNNAMED_PHRASES).filter((span) => {
     return !getSpanTokens(passage, span).some((token) => namingTokens.has(token));
   });
   const phraseCues = [...namingPhrases, ...unnamedPhrases]
     .map((match) => createCue(passage, match, match.value))
-    .filter((cue) => (cue.syntax !== "label" || isStandalone(cue)) && !isNegated(cue));
+    .filter(
+      (cue) =>
+        (cue.syntax !== "label" || isStandalone(cue)) && !isPluralTopic(cue) && !isNegated(cue),
+    );
   return [...phraseCues, ...findHashtagCues(passage)];
 }

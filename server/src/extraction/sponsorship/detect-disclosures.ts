@@ -9,7 +9,7 @@ import { findCues, isNegated, type Cue } from "./cues.js";
 import { findDefinedMarker, listLineMarkers } from "./footnotes.js";
 import { findNearbyBrands, locateBrands, type BrandLocations } from "./nearby-brands.js";
 import { findSponsor, type Sponsor } from "./sponsors.js";
-import { isStatement, isUniversal, isVideoWideGift } from "./statements.js";
+import { isProductGift, isStatement, isUniversal, isVideoWideGift } from "./statements.js";
 
 /** The mentions that a disclosure makes sponsored. */
 type Scope =
@@ -38,6 +38,12 @@ interface VideoFacts {
 const MAX_EVIDENCE_LENGTH = 80;
 const BRAND_REASONS = { paid: "paid_by_brand", gifted: "gifted_by_brand" } as const;
 
+/** E.g. "Sponsored:" or "PR PRODUCTS". An "AD" without a colon is about the whole video. */
+function isSectionLabel({ passage, start, end, compensation }: Cue): boolean {
+  const isWholeLine = end - start === passage.tokens.length;
+  return passage.text.endsWith(":") || (isWholeLine && compensation === "gifted");
+}
+
 /** Finds what a cue covers when it names no sponsor, from its position in the text. */
 function findImpliedScope(cue: Cue, facts: VideoFacts): Scope | null {
   const { passage } = cue;
@@ -47,10 +53,9 @@ function findImpliedScope(cue: Cue, facts: VideoFacts): Scope | null {
 
   const brands = findNearbyBrands(facts.brandLocations, cue);
   if (brands.length > 0) return { type: "brands", brands };
-  if (passage.text.endsWith(":")) {
-    if (facts.productHeadings.has(passage)) return { type: "section", heading: passage };
-    if (cue.syntax === "label") return null;
-  }
+  if (isSectionLabel(cue) && facts.productHeadings.has(passage))
+    return { type: "section", heading: passage };
+  if (cue.syntax === "label" && passage.text.endsWith(":")) return null;
   if (cue.compensation === "paid") return { type: "video", isExplicit: false };
   if (isVideoWideGift(cue, facts.isSingleBrandVideo)) {
     return { type: "video", isExplicit: isUniversal(cue) };
@@ -72,6 +77,8 @@ function findScope(cue: Cue, sponsor: Sponsor, facts: VideoFacts): Scope | null 
     case "person":
       return null;
     case "unrelated":
+      // An agency or a shop may give products of any brand.
+      if (isProductGift(cue)) return findImpliedScope(cue, facts);
       return requiresBrand(cue) ? null : { type: "unrelated" };
     case "generic":
       // "They sent me this" discloses a gift, but "working with them" no payment.

@@ -1,8 +1,9 @@
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import { getSpanTokens, type Passage } from "../text/passages.js";
-import { hasWord } from "../text/tokens.js";
+import { hasWord, tokenizeText } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { Cue } from "./cues.js";
+import { AFFILIATE_WORDS, isPartial } from "./statements.js";
 
 /** E.g. "*", "**", "†" or "🎁". A plus sign counts only in brackets, since names contain it. */
 const MARKER_PATTERN = /\*+|[†‡^°~]+|\(\+\)|(?![®™©])\p{Extended_Pictographic}/gu;
@@ -21,10 +22,18 @@ export function listLineMarkers({ source, text }: Passage): string[] {
 /** Whether a marker before the cue is a footnote ("*PR sample") and not emphasis or a bullet. */
 function isFootnote(cue: Cue, marker: string, usedMarkers: Set<string>): boolean {
   const { passage, sentence, start, compensation } = cue;
-  if (passage.tokens[start]?.type === "hashtag" || passage.text.endsWith(marker)) return false;
+  if (passage.tokens[start]?.type === "hashtag" || passage.text.endsWith(marker) || isPartial(cue))
+    return false;
   const isAboutVideo = hasWord(getSpanTokens(passage, sentence), STATEMENT_WORDS);
   const isUsed = usedMarkers.has(marker);
   return compensation === "paid" ? isUsed && !isAboutVideo : isUsed || !isAboutVideo;
+}
+
+/** Whether the marker means an affiliate link: "*Ad - affiliate link", "* is affiliate, PR is noted". */
+function marksAffiliateLink({ compensation }: Cue, textBefore: string, textAfter: string): boolean {
+  const sinceMarker = textBefore.split(MARKER_PATTERN).slice(1).at(-1) ?? "";
+  const untilMarker = compensation === "paid" ? textAfter.split(MARKER_PATTERN)[0] : "";
+  return hasWord(tokenizeText(sinceMarker + untilMarker), AFFILIATE_WORDS);
 }
 
 /**
@@ -38,10 +47,15 @@ export function findDefinedMarker(cue: Cue, usedMarkers: Set<string>): string | 
   const cueOffset = passage.tokens[cue.start]?.startOffset;
   const textBefore = passage.text.slice(passage.tokens[sentence.start - 1]?.endOffset, cueOffset);
   const textAfter = passage.text.slice(cueOffset, passage.tokens[sentence.end]?.startOffset);
-  const markerBefore = listMarkers(textBefore).at(-1);
+  const markerBefore = marksAffiliateLink(cue, textBefore, textAfter)
+    ? undefined
+    : listMarkers(textBefore).at(-1);
   const markerAfter = listMarkers(textAfter).at(0);
 
   if (hasWord(tokens, ASTERISK_WORDS)) return markerBefore ?? "*";
+  const isWholeLine = cue.end - cue.start === passage.tokens.length;
+  if (isWholeLine && !markerBefore && markerAfter && usedMarkers.has(markerAfter))
+    return markerAfter;
   if (hasWord(tokens, LEGEND_WORDS) || (textBefore + textAfter).includes("=")) {
     return markerBefore ?? markerAfter ?? null;
   }

@@ -1,18 +1,18 @@
+import { range, sortBy, uniq } from "es-toolkit";
+import { appendToGroup } from "../collections.js";
 import type { BrandMatchesByPassage } from "../matching/anchors.js";
 import type { ProductMatch } from "../matching/find-products.js";
-import { getSpanTokens, type Passage } from "../text/passages.js";
-import { hasWord } from "../text/tokens.js";
+import { getSpanTokens } from "../text/passages.js";
+import { hasWord, type Token } from "../text/tokens.js";
 import type { Cue } from "./cues.js";
 
-/** The brands named on each written line, and in each second of the captions. */
-export type BrandLocations = Map<Passage | number, Set<string>>;
+/** The brands that are named at each token. */
+export type BrandLocations = Map<Token | undefined, string[]>;
 
-const MAX_DISCLOSURE_DISTANCE_SEC = 30;
+const MAX_DISTANCE_SEC = 30;
+/** More than 30 seconds of fast speech. Bounds the work on one very long line or cue. */
+const MAX_TOKEN_DISTANCE = 150;
 const PLURAL_WORDS = new Set(["all", "both", "everything", "these", "those"]);
-
-function getLocation(passage: Passage, tokenIndex: number): Passage | number {
-  return passage.source === "captions" ? (passage.timestampsSec[tokenIndex] ?? 0) : passage;
-}
 
 /** A common word or near miss counts as a brand only where one of its products confirms it. */
 export function locateBrands(
@@ -20,36 +20,40 @@ export function locateBrands(
   productMatches: ProductMatch[],
 ): BrandLocations {
   const locations: BrandLocations = new Map();
-  function addBrand(passage: Passage, tokenIndex: number, brand: string): void {
-    const location = getLocation(passage, tokenIndex);
-    locations.set(location, (locations.get(location) ?? new Set<string>()).add(brand));
-  }
-
-  for (const [passage, matches] of brandMatches) {
-    for (const { brands, start } of matches.filter(({ type }) => type === "exact")) {
-      for (const brand of brands) addBrand(passage, start, brand);
+  for (const [{ tokens }, matches] of brandMatches) {
+    for (const { brands, start, type } of matches) {
+      if (type === "exact") locations.set(tokens[start], [...brands]);
     }
   }
-  for (const { passage, start, product } of productMatches) addBrand(passage, start, product.brand);
+  for (const match of productMatches) {
+    for (const token of getSpanTokens(match.passage, match))
+      appendToGroup(locations, token, match.product.brand);
+  }
   return locations;
 }
 
+/** E.g. "they sent me these" or "this one was gifted", but not "all of these were gifted". */
+function hasSingleGiver({ passage, sentence, compensation, syntax }: Cue): boolean {
+  if (passage.source !== "captions" || compensation !== "gifted") return false;
+  return syntax !== "unnamed" || !hasWord(getSpanTokens(passage, sentence), PLURAL_WORDS);
+}
+
 /**
- * Returns the brands on the cue's line, or within 30 seconds of it in the captions. Speech about
- * one item ("they sent me this") covers only the nearest of those.
+ * Returns the brands on the cue's line, or within 30 seconds of it in the captions. Speech about a
+ * single giver covers only the nearest of those.
  */
 export function findNearbyBrands(locations: BrandLocations, cue: Cue): string[] {
-  const location = getLocation(cue.passage, cue.start);
-  const listBrands = (key: Passage | number): string[] => [...(locations.get(key) ?? [])];
-  if (typeof location !== "number") return listBrands(location);
-
-  const isSingleItem =
-    cue.compensation === "gifted" &&
-    !hasWord(getSpanTokens(cue.passage, cue.sentence), PLURAL_WORDS);
-  const brands: string[] = [];
-  for (let distanceSec = 0; distanceSec <= MAX_DISCLOSURE_DISTANCE_SEC; distanceSec += 1) {
-    brands.push(...listBrands(location - distanceSec), ...listBrands(location + distanceSec));
-    if (isSingleItem && brands.length > 0) break;
-  }
-  return brands;
+  const { tokens, timestampsSec } = cue.passage;
+  const nearby = range(cue.start - MAX_TOKEN_DISTANCE, cue.end + MAX_TOKEN_DISTANCE)
+    .filter((index) => locations.has(tokens[index]))
+    .map((index) => ({
+      brands: locations.get(tokens[index]) ?? [],
+      distanceSec: Math.abs((timestampsSec[index] ?? 0) - (timestampsSec[cue.start] ?? 0)),
+      tokenDistance: Math.abs(index - cue.start),
+    }))
+    .filter(({ distanceSec }) => distanceSec <= MAX_DISTANCE_SEC);
+  const covered = hasSingleGiver(cue)
+    ? sortBy(nearby, ["distanceSec", "tokenDistance"]).slice(0, 1)
+    : nearby;
+  return uniq(covered.flatMap(({ brands }) => brands));
 }

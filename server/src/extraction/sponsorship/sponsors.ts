@@ -1,8 +1,9 @@
+import { takeWhile } from "es-toolkit";
 import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import { isBrandSuffix, type BrandIndex } from "../matching/brand-index.js";
 import { findBrands, findTagKey } from "../matching/find-brands.js";
 import { followsConjunction, getSpanTokens } from "../text/passages.js";
-import { hasWord, isClauseStart, isFunctionWord, type Span, type Token } from "../text/tokens.js";
+import { hasWord, isFunctionWord, type Span, type Token } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { Cue } from "./cues.js";
 
@@ -21,6 +22,7 @@ interface Name extends Span {
 const MAX_SPONSOR_TOKEN_DISTANCE = 8;
 const MAX_GRATITUDE_TOKEN_DISTANCE = 5;
 const COMPANY_PREPOSITIONS = new Set(["at", "from"]);
+const NAME_CONNECTORS = new Set(["and", "at", "new", "with", "x"]);
 const DETERMINERS = new Set(["my", "the", "this"]);
 const FILLER_WORDS = createWordSet(disclosureWords.fillerWords);
 const PERSONAL_SOURCES = createWordSet(disclosureWords.personalSources);
@@ -73,24 +75,34 @@ function listNames(index: BrandIndex, cue: Cue, span: Span): Name[] {
   return span.start < cue.start ? names.reverse() : names;
 }
 
-/** Skips the words that continue a brand's name: "Thanks to Pomlo India for sponsoring". */
-function skipBrandQualifiers({ passage, syntax }: Cue, names: Name[]): Name[] {
+/** Skips a region or a second company: "Pomlo India for sponsoring", "by Sitewright and Pomlo". */
+function skipToBrand({ passage, syntax }: Cue, names: Name[]): Name[] {
   const brandIndex = names.findIndex(({ brands }) => brands.length > 0);
-  const skippedNames = names.slice(0, Math.max(brandIndex, 0));
-  const continuesBrand = skippedNames.every(({ start }, index) => {
-    return names[index + 1]?.end === start && !isClauseStart(passage.tokens, start);
+  const [nearest] = names;
+  const brand = names[brandIndex];
+  if (!nearest || !brand || passage.source === "captions") return names;
+  const between = getSpanTokens(passage, {
+    start: Math.min(nearest.end, brand.end),
+    end: Math.max(nearest.end, brand.start),
   });
-  const isSkippable = syntax === "sponsorBefore" && passage.source !== "captions" && continuesBrand;
-  return isSkippable ? names.slice(skippedNames.length) : names;
+  const isOnePhrase = between.every((token) => {
+    return token.boundary === "word" && (!isFunctionWord(token) || NAME_CONNECTORS.has(token.word));
+  });
+  const isSponsor =
+    syntax === "sponsorBefore" ||
+    between.at(-1)?.word === "with" ||
+    (syntax === "sponsorAfter" && followsConjunction(passage, brand.start));
+  return isOnePhrase && isSponsor ? names.slice(brandIndex) : names;
 }
 
-/** Returns the nearest name, with the brands that "and" joins to it: "Pomlo, Fresh and Kelvane". */
-function selectJoinedNames({ passage }: Cue, nearest: Name, names: Name[]): Name[] {
-  const otherWordIndex = names.findIndex(({ brands }) => brands.length === 0);
-  const brandNames = otherWordIndex < 0 ? names : names.slice(0, otherWordIndex);
-  return brandNames.some(({ start }) => followsConjunction(passage, start))
-    ? brandNames
-    : [nearest];
+/** Returns the nearest name, with the other brands of its list: "Pomlo, Fresh and Kelvane". */
+function selectJoinedNames({ passage, sentence }: Cue, nearest: Name, names: Name[]): Name[] {
+  const brandNames = takeWhile(names, ({ brands }) => brands.length > 0);
+  const isList = brandNames.some(({ start, end }) => {
+    const isJoined = NAME_CONNECTORS.has(passage.tokens[start - 1]?.word ?? "");
+    return isJoined || followsConjunction(passage, start) || end === sentence.end;
+  });
+  return isList ? brandNames : [nearest];
 }
 
 function classifySponsor(cue: Cue, span: Span, nearest: Name | undefined): Sponsor["type"] {
@@ -120,7 +132,7 @@ export function findSponsor(index: BrandIndex, cue: Cue): Sponsor {
   }
 
   const span = getSearchSpan(cue);
-  const names = skipBrandQualifiers(cue, listNames(index, cue, span));
+  const names = skipToBrand(cue, listNames(index, cue, span));
   const [nearest] = names;
   const type = classifySponsor(cue, span, nearest);
   if (!nearest || type !== "brand") return { ...cueSpan, type, brands: [] };

@@ -1,6 +1,6 @@
-import { sumBy } from "../collections.js";
-import type { Alignment } from "./align-names.js";
-import type { NameTerm } from "./product-names.js";
+import { sumBy } from "es-toolkit";
+import type { Alignment } from "../matching/align-names.js";
+import type { NameTerm } from "../matching/product-names.js";
 
 /** How much of a product's name an alignment covers. */
 export interface NameCoverage {
@@ -18,14 +18,13 @@ export interface NameCoverage {
 
 /** Beyond this, a longer name is no stronger evidence. */
 const MAX_EVIDENCE = 2;
-const MIN_RARE_WORD_WEIGHT = 0.85;
 
 export function measureNameCoverage({ matchedTerms, product: { terms } }: Alignment): NameCoverage {
   const isMatched = (term: NameTerm): boolean => matchedTerms.includes(term);
   const isMissing = (term: NameTerm): boolean => !term.isOptional && !isMatched(term);
   const firstIndex = terms.findIndex(isMatched);
   const lastIndex = terms.findLastIndex(isMatched);
-  const prefixLength = (terms[0]?.weight ?? 0) >= MIN_RARE_WORD_WEIGHT ? 1 : 2;
+  const prefixLength = terms[0]?.isRare ? 1 : 2;
   return {
     evidence: Math.min(
       sumBy(matchedTerms, (term) => term.weight),

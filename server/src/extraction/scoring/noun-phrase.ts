@@ -1,17 +1,19 @@
+import { takeRightWhile, takeWhile } from "es-toolkit";
 import words from "../data/words.json" with { type: "json" };
-import { followsConjunction, getSpanTokens } from "../text/passages.js";
+import { followsConjunction, getSpanTokens, type Passage } from "../text/passages.js";
 import {
   getClauseBefore,
+  hasWord,
   isClauseStart,
   isFunctionWord,
   isNumber,
   type Token,
 } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
-import type { Alignment } from "./align-names.js";
-import { hasBrandTokens } from "./anchors.js";
-import { isBrandSuffix } from "./brand-index.js";
-import { isAccessory, isTypeWord, isVariantWord } from "./product-types.js";
+import type { Alignment } from "../matching/align-names.js";
+import { hasBrandTokens } from "../matching/anchors.js";
+import { isBrandSuffix } from "../matching/brand-index.js";
+import { isAccessory, isTypeWord, isVariantWord } from "../matching/product-types.js";
 
 /** The words with which the creator names a product, of which an alignment may explain only some. */
 export interface NounPhrase {
@@ -27,6 +29,8 @@ export interface NounPhrase {
 
 const MAX_EXTENSION_TOKEN_COUNT = 5;
 const TYPE_LIKE_VERBS = new Set(words.typeLikeVerbs);
+const WRITTEN_NAME_WORDS = new Set(words.writtenNameWords);
+const SHADE_WORDS = createWordSet(words.shades);
 const PHRASE_TERMINATORS = createWordSet(words.phraseTerminators);
 
 export function isContentWord(token: Token): boolean {
@@ -40,18 +44,22 @@ export function getContentWordsBefore(
   maxTokenCount: number,
 ): Token[] {
   const clause = getClauseBefore(tokens, index, maxTokenCount);
-  return clause.slice(
-    clause.findLastIndex((token) => !isContentWord(token) || isNumber(token)) + 1,
-  );
+  return takeRightWhile(clause, (token) => isContentWord(token) && !isNumber(token));
+}
+
+/** In a written name, "love" and "more" are words like any other: "Pomlo Love Light Blush". */
+function isNameWord(token: Token, { source }: Passage): boolean {
+  return isContentWord(token) || (source !== "captions" && WRITTEN_NAME_WORDS.has(token.folded));
 }
 
 function getLeadingWords({ anchor, start }: Alignment): Token[] {
-  const brandDistance =
-    hasBrandTokens(anchor) && start >= anchor.end ? start - anchor.end : Infinity;
-  const maxTokenCount = Math.min(MAX_EXTENSION_TOKEN_COUNT, brandDistance);
-  return getContentWordsBefore(anchor.passage.tokens, start, maxTokenCount).filter(
-    (token) => !isBrandSuffix(token),
-  );
+  const { passage } = anchor;
+  if (!hasBrandTokens(anchor) || start < anchor.end) {
+    return getContentWordsBefore(passage.tokens, start, MAX_EXTENSION_TOKEN_COUNT);
+  }
+  const maxTokenCount = Math.min(MAX_EXTENSION_TOKEN_COUNT, start - anchor.end);
+  const clause = getClauseBefore(passage.tokens, start, maxTokenCount);
+  return takeRightWhile(clause, (token) => isNameWord(token, passage) && !isNumber(token));
 }
 
 /** Whether a word continues a type, as "brush" does, and unlike the verb "highlights". */
@@ -63,26 +71,29 @@ function extendsType(token: Token): boolean {
 }
 
 /** A name ends with its last type word. What follows is a shade: "Lip Oil Cherry". */
-function getTrailingWords({ anchor, end }: Alignment): Token[] {
+function getFollowingWords({ anchor, end }: Alignment): Token[] {
   const { tokens } = anchor.passage;
   const limit = Math.min(
     end + MAX_EXTENSION_TOKEN_COUNT,
     end <= anchor.start ? anchor.start : anchor.window.end,
   );
-  const trailing: Token[] = [];
-  for (const token of tokens.slice(end, limit)) {
-    const index = end + trailing.length;
-    if (
-      !isContentWord(token) ||
-      isClauseStart(tokens, index) ||
-      followsConjunction(anchor.passage, index)
-    )
-      break;
+  const following = takeWhile(tokens.slice(end, limit), (token, offset) => {
+    const index = end + offset;
     const previous = tokens[index - 1];
-    if (previous && isTypeWord(previous) && !extendsType(token)) break;
-    trailing.push(token);
-  }
-  return trailing;
+    if (!previous || isClauseStart(tokens, index)) return false;
+    if (isTypeWord(previous))
+      return extendsType(token) && !followsConjunction(anchor.passage, index);
+    return isNameWord(token, anchor.passage);
+  });
+  return following.filter(isContentWord);
+}
+
+/** Without a type word, the following words may be the rest of a spoken sentence, or a shade. */
+function getTrailingWords(alignment: Alignment): Token[] {
+  const following = getFollowingWords(alignment);
+  if (following.some((token) => isTypeWord(token) || isVariantWord(token))) return following;
+  const isShade = alignment.product.category === "makeup" && hasWord(following, SHADE_WORDS);
+  return isShade || alignment.anchor.passage.source === "captions" ? [] : following;
 }
 
 export function findNounPhrase(alignment: Alignment): NounPhrase {
@@ -99,7 +110,7 @@ export function findNounPhrase(alignment: Alignment): NounPhrase {
   return {
     aligned,
     gap: gap.filter((token) => !isBrandSuffix(token)),
-    leading: getLeadingWords(alignment),
+    leading: getLeadingWords(alignment).filter((token) => !isBrandSuffix(token)),
     trailing: getTrailingWords(alignment),
     inner,
   };

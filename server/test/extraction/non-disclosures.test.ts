@@ -1,0 +1,47 @@
+import { expect, it } from "vitest";
+import { extractFrom } from "./fixtures.js";
+
+it.each([
+  "Not sponsored",
+  "This video isn’t sponsored by Pomlo.",
+  "This is NOT a sponsored video.",
+  "I am not affiliated with, paid or sponsored by Pomlo.",
+  "None of the products in this video were gifted.",
+  "I wish Pomlo sponsored this video.",
+  "#notsponsored #adorable #advice",
+  "The lip oil was gifted by my sister.",
+  "These were sent to me by a subscriber.",
+  "My mum gifted me the Pomlo one.",
+  "For paid promotions, e-mail me at hello@creator.example",
+  "Business/PR: hello@creator.example",
+  "PR: hello@creator.example",
+  "Send PR samples to my PO box",
+  "Sponsored videos are always labelled.",
+  "Products may have been gifted.",
+  "Is this video sponsored? Nope.",
+  "Some links are affiliate links.",
+  "Use code DEW10 for 10% off at Pomlo",
+  "Music provided by Tunewell",
+  "In collaboration with my friend Noor",
+  "She is a gifted artist.",
+  "Everything was paid for by me.",
+  "I don't accept sponsored content.",
+  "I was not paid/sponsored by Pomlo.",
+  "All sponsored videos will say so.",
+  "Paid collaborations: hello@creator.example",
+  "Ad - affiliate links",
+  "Today I am working with the Pomlo shade Cherry.",
+  "Noor adores Pomlo and she sent me this.",
+  "Sponsored? No",
+  "PR: none",
+  "The truth about sponsored videos",
+  "I previously partnered with Pomlo.",
+  "Hey Pomlo, send me your next launch!",
+  "My aunt kindly gifted this Pomlo one.",
+  "(PR) = sent for review",
+])("finds no disclosure in: %s", (note) => {
+  expect(extractFrom({ description: `Pomlo Jelly Lip Oil\n\n${note}` })).toMatchObject({
+    isSponsoredVideo: false,
+    mentions: [{ sponsorship: null }],
+  });
+});
