@@ -3,7 +3,7 @@ import type { Context } from "../context.js";
 import { AppError } from "../errors.js";
 import type { ReceiptVerifier, Store } from "./receipt-verifier.js";
 import {
-  saveSubscription,
+  storeSubscription,
   updateSubscription,
   type SubscriptionKey,
   type SubscriptionState,
@@ -34,7 +34,7 @@ export async function grantEntitlement(
 ): Promise<void> {
   const checkedAt = context.clock.now();
   const state = { ...(await receiptVerifier.verifyReceipt(store, receipt)), store, checkedAt };
-  const subscription = await saveSubscription(context.db, state, userId);
+  const subscription = await storeSubscription(context.db, state, userId);
   if (subscription?.needsAcknowledgement) await acknowledgePurchase(context, state);
 
   if (!subscription || subscription.expiresAt <= context.clock.now()) {
@@ -59,7 +59,7 @@ export async function refreshSubscription(
       store,
       checkedAt,
     };
-    const subscription = await saveSubscription(context.db, state);
+    const subscription = await storeSubscription(context.db, state);
     if (subscription?.needsAcknowledgement) await acknowledgePurchase(context, state);
   } catch (error) {
     if (!(error instanceof AppError && error.code === "receipt_invalid")) throw error;

@@ -1,5 +1,6 @@
 import { and, eq, inArray, max, sql, type SQL } from "drizzle-orm";
 import type { Database, Queryable } from "../db/client.js";
+import { acquireLock } from "../db/locks.js";
 import { subscriptions } from "../db/schema/billing.js";
 import { users } from "../db/schema/users.js";
 import { idSchema } from "../http/schemas.js";
@@ -116,7 +117,7 @@ async function applyState(
  * replaces, and `requesterId`. Returns undefined for a new subscription that is inactive or has no
  * owner, which is not stored.
  */
-export function saveSubscription(
+export function storeSubscription(
   db: Database,
   state: SubscriptionState,
   requesterId?: string,
@@ -124,7 +125,7 @@ export function saveSubscription(
   return db.transaction(async (transaction) => {
     // These transactions are short and can span two subscriptions and three accounts, so one lock
     // serializes them all.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('subscriptions'))`);
+    await acquireLock(transaction, "subscriptions");
     return applyState(transaction, state, requesterId);
   });
 }

@@ -4,7 +4,7 @@ import { getStatus } from "../runs/status.js";
 import { runCommand } from "./command-context.js";
 import { printResult } from "./output.js";
 
-function showStatus(): Promise<void> {
+function runShow(): Promise<void> {
   return runCommand({}, async ({ db, clock }) => {
     const status = await getStatus(db, clock.now());
     formatStatus(status).forEach(printResult);
@@ -22,6 +22,6 @@ export function createStatusCommand(): Command {
       "print the last runs, failures, quota, stale feeds and open reports; " +
         "exit with status 1 when ingestion or prices are overdue",
     )
-    .action(showStatus);
+    .action(runShow);
   return command;
 }

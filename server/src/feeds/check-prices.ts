@@ -22,13 +22,8 @@ async function checkFeed(
   const { retailer, isAffiliate, url: location } = feed;
   const currency = feed.currency ?? undefined;
   onProgress?.(`${retailer}: reading the feed`);
-  const summary = await importFeed(context, {
-    location,
-    retailer,
-    isAffiliate,
-    currency,
-    onProgress,
-  });
+  const options = { location, retailer, isAffiliate, currency, onProgress };
+  const summary = await importFeed(context, options);
   for (const line of formatImportSummary(summary)) onProgress?.(`${retailer}: ${line}`);
   if (summary.currencies.length === 0) throw new Error("the feed has no offer of a beauty product");
 

@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 import { chunk, uniq } from "es-toolkit";
 import type { Queryable } from "../db/client.js";
 import { feeds, offers, priceHolds } from "../db/schema/offers.js";
-import { loadProductOffers, saveProductPrices } from "../prices/product-prices.js";
+import { loadProductOffers, storeProductPrices } from "../prices/product-prices.js";
 import { lockCatalog } from "../products/catalog-lock.js";
 import { parseFeedSettings, type FeedSettings } from "./feed-settings.js";
 import { parseHttpUrl } from "./http-url.js";
@@ -48,7 +48,7 @@ export function removeFeed(db: Queryable, retailer: string, now: Date): Promise<
     await transaction.delete(priceHolds).where(eq(priceHolds.retailer, retailer));
     const productIds = uniq(withdrawnOffers.map((offer) => offer.productId));
     for (const batch of chunk(productIds, UPDATE_BATCH_SIZE)) {
-      await saveProductPrices(transaction, await loadProductOffers(transaction, batch), now);
+      await storeProductPrices(transaction, await loadProductOffers(transaction, batch), now);
     }
     return withdrawnOffers.length;
   });

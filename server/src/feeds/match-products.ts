@@ -87,8 +87,9 @@ async function matchBatch(
   for (const { groupKey, brandId, name, category, keys } of groups) {
     const knownId = keys.map((key) => productIdByKey.get(key)).find((id) => id !== undefined);
     const productId = knownId ?? createUuid();
-    if (!knownId)
+    if (!knownId) {
       newProducts.push(buildProduct({ id: productId, brandId, name, category, createdAt: now }));
+    }
     for (const key of keys) {
       if (productIdByKey.has(key)) continue;
       productIdByKey.set(key, productId);

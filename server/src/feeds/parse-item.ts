@@ -104,8 +104,9 @@ export function parseItem(row: FeedRow, options: OfferOptions): FeedItem {
   const shade = getText(row, "shade");
   const sized = extractSize(removeBrand(title, brand), getText(row, "size"));
   const name = removeShade(removeStraySeparators(sized.name), shade);
-  if (normalizeName(name) === "")
+  if (normalizeName(name) === "") {
     throw new RowError("missing_name", "title must name a product", title);
+  }
 
   const groupId = getText(row, "groupId");
   return {

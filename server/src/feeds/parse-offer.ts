@@ -92,8 +92,9 @@ function findSalePrice(
 export function parseOffer(row: FeedRow, options: OfferOptions): ParsedOffer {
   const text = getText(row, "price");
   const listPrice = parsePrice(text, "price");
-  if (Big(listPrice.amount).eq(0))
+  if (Big(listPrice.amount).eq(0)) {
     throw new RowError("invalid_price", "price must be positive", text);
+  }
 
   const defaultCurrency = getText(row, "currency").toUpperCase() || options.currency;
   const currency = resolveCurrency(listPrice, defaultCurrency);

@@ -42,8 +42,9 @@ export async function stageItems(job: ImportJob, location: string): Promise<void
     if (!item) continue;
     if (item.currency) currencies.add(item.currency);
     batch.push({ groupKey: item.groupKey, rowNumber: item.rowNumber, gtin: item.gtin, item });
-    if (batch.length === INSERT_BATCH_SIZE)
+    if (batch.length === INSERT_BATCH_SIZE) {
       await insertRows(transaction, stagedItems, batch.splice(0));
+    }
   }
   await insertRows(transaction, stagedItems, batch);
   await transaction.execute(sql`analyze ${stagedItems}`);

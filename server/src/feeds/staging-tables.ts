@@ -37,8 +37,25 @@ export async function createStagingTables(transaction: Queryable): Promise<void>
 
 export type Group<Row> = [Row, ...Row[]];
 
+interface KeyedRow {
+  key: string;
+  item: FeedItem | null;
+}
+
+/** Adds `row` to the last of `groups` if that has its key, and otherwise to a new group. */
+function appendRow<Row extends KeyedRow>(groups: Group<Row>[], row: Row): void {
+  const lastGroup = groups.at(-1);
+  if (lastGroup?.[0].key !== row.key) {
+    groups.push([row]);
+  } else if (lastGroup.length < MAX_GROUP_SIZE) {
+    lastGroup.push(row);
+  } else {
+    throw new Error(`the product of row ${row.item?.rowNumber} has over ${MAX_GROUP_SIZE} rows`);
+  }
+}
+
 /** Streams `query`, which must be ordered by its `key` column, as batches of whole groups. */
-export async function* readGroups<Row extends { key: string; item: FeedItem | null }>(
+export async function* readGroups<Row extends KeyedRow>(
   transaction: Queryable,
   query: SQLWrapper,
 ): AsyncGenerator<Group<Row>[]> {
@@ -48,15 +65,7 @@ export async function* readGroups<Row extends { key: string; item: FeedItem | nu
   while (hasMoreRows) {
     const result = await transaction.execute(sql.raw(`fetch ${FETCH_SIZE} from staged_rows`));
     // Drizzle cannot infer the rows of a cursor.
-    for (const row of result.rows as Row[]) {
-      const group = groups.at(-1);
-      if (group?.[0].key !== row.key) groups.push([row]);
-      else if (group.push(row) > MAX_GROUP_SIZE) {
-        throw new Error(
-          `the product of row ${row.item?.rowNumber} has over ${MAX_GROUP_SIZE} rows`,
-        );
-      }
-    }
+    for (const row of result.rows as Row[]) appendRow(groups, row);
     hasMoreRows = result.rows.length === FETCH_SIZE;
     // The last group may continue in the next fetch.
     yield groups.splice(0, hasMoreRows ? groups.length - 1 : groups.length);

@@ -6,8 +6,8 @@ import { toBatchRelation } from "../products/bulk-rows.js";
 import { findShade } from "./display-name.js";
 import type { ImportJob } from "./import-job.js";
 import type { FeedItem } from "./parse-item.js";
-import { saveOffers } from "./save-offers.js";
 import { readGroups, stagedGroups, stagedItems, type Group } from "./staging-tables.js";
+import { storeOffers } from "./store-offers.js";
 
 interface ProductRow {
   /** The product's id. */
@@ -36,7 +36,7 @@ function toVariants(rows: ProductRow[]): Variant[] {
 }
 
 /** A product's images follow one retailer's feed for as long as that retailer offers the product. */
-async function saveImages(
+async function storeImages(
   { transaction, retailer }: ImportJob,
   groups: Group<ProductRow>[],
 ): Promise<void> {
@@ -64,9 +64,9 @@ export async function updateProducts(job: ImportJob): Promise<void> {
   const hasOffers = summary.currencies.length > 0;
   let productCount = 0;
   for await (const groups of readGroups<ProductRow>(transaction, selectProductRows(retailer))) {
-    await saveImages(job, groups);
+    await storeImages(job, groups);
     const variantsByProductId = new Map(groups.map((rows) => [rows[0].key, toVariants(rows)]));
-    if (hasOffers) await saveOffers(job, variantsByProductId);
+    if (hasOffers) await storeOffers(job, variantsByProductId);
     productCount += groups.filter((rows) => rows.some((row) => row.item)).length;
   }
   summary.updatedCount = productCount - summary.createdCount;

@@ -17,9 +17,11 @@ const serviceAccountSchema = z
 
 export type ServiceAccount = z.output<typeof serviceAccountSchema>;
 
+function parseServiceAccount(bytes: Buffer): ServiceAccount {
+  return serviceAccountSchema.parse(JSON.parse(bytes.toString()));
+}
+
 export const serviceAccountFileSchema = createFileSchema(
   "a service account's JSON key",
-  (bytes) => {
-    return serviceAccountSchema.parse(JSON.parse(bytes.toString()));
-  },
+  parseServiceAccount,
 );

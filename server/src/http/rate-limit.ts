@@ -13,7 +13,7 @@ import { rateLimits } from "../db/schema/rate-limits.js";
 import { AppError, RateLimitError } from "../errors.js";
 import { MS_PER_SECOND } from "../time.js";
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one request for `key`. Throws `RateLimitError` when `key` is over the limit. */
   consume(key: string): Promise<void>;
 }

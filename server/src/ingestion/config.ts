@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createEndpointSchema } from "../credentials.js";
 
 /** The units per day that YouTube grants a new project. */
 export const DEFAULT_DAILY_QUOTA = 10_000;
@@ -12,9 +13,7 @@ export interface YouTubeConfig {
 export const ingestionConfigSchema = z
   .object({
     YOUTUBE_API_KEY: z.string(),
-    YOUTUBE_API_URL: z
-      .url({ protocol: /^https?$/ })
-      .default("https://youtube.googleapis.com/youtube/v3"),
+    YOUTUBE_API_URL: createEndpointSchema("https://youtube.googleapis.com/youtube/v3"),
     YOUTUBE_DAILY_QUOTA: z.coerce.number().int().positive().optional(),
     CAPTIONS_DIRECTORY: z.string().optional(),
   })

@@ -42,7 +42,7 @@ export async function addCreator(
       .values({ channelId, ...profile })
       .onConflictDoUpdate({ target: creators.channelId, set: profile })
       .returning();
-    assert(creator, "an upsert returns its row");
+    assert(creator, "upsert into creators returned no row");
     await transaction
       .insert(creatorIngestionStates)
       .values({ creatorId: creator.id, handle, uploadsPlaylistId, addedAt: context.clock.now() })

@@ -3,15 +3,9 @@ import { differenceBy, keyBy, partition } from "es-toolkit";
 import type { Queryable } from "../db/client.js";
 import { mentions } from "../db/schema/mentions.js";
 import type { videos } from "../db/schema/videos.js";
-import type { ExtractedMention, Sponsorship } from "../extraction/types.js";
+import { PAID_PROMOTION, type ExtractedMention } from "../extraction/types.js";
 import { getCorrection } from "../review/corrections.js";
 import { hasChanges } from "./row-changes.js";
-
-const PAID_PROMOTION: Sponsorship = {
-  reason: "paid_promotion",
-  source: "platform",
-  evidence: null,
-};
 
 type Video = typeof videos.$inferSelect;
 type StoredMention = typeof mentions.$inferSelect;

@@ -91,7 +91,7 @@ export async function loadProductOffers(
  * Derives each product's price points and price columns from its offers, and stores them.
  * `transaction` must hold the catalog lock.
  */
-export async function saveProductPrices(
+export async function storeProductPrices(
   transaction: Queryable,
   entries: ProductOffers[],
   now: Date,
@@ -157,7 +157,7 @@ export async function refreshProductPrices(db: Queryable, now: Date): Promise<vo
     await db.transaction(async (transaction) => {
       await lockCatalog(transaction);
       await preferIndexScans(transaction);
-      await saveProductPrices(transaction, await loadProductOffers(transaction, productIds), now);
+      await storeProductPrices(transaction, await loadProductOffers(transaction, productIds), now);
     });
   }
 }

@@ -64,8 +64,9 @@ export function addBrandAlias(db: Queryable, request: AliasRequest, now: Date): 
   return db.transaction(async (transaction) => {
     const alias = request.alias.trim();
     const normalizedAlias = normalizeName(alias);
-    if (normalizedAlias === "")
+    if (normalizedAlias === "") {
       throw new Error(`alias must have a letter or digit, got "${alias}"`);
+    }
 
     await lockCatalog(transaction);
     const brand = await findBrand(transaction, request.brand);

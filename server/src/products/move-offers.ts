@@ -4,7 +4,7 @@ import type { Queryable } from "../db/client.js";
 import { offers, pricePoints } from "../db/schema/offers.js";
 import { compareByStockAndPrice } from "../prices/lowest-price.js";
 import { getOfferKey, hasSameBasis, type PriceBasis } from "../prices/price-basis.js";
-import { saveProductPrices, type PricedProduct } from "../prices/product-prices.js";
+import { storeProductPrices, type PricedProduct } from "../prices/product-prices.js";
 import { insertRows } from "./bulk-rows.js";
 
 /** The source supplies the currency and the reference size that the target lacks. */
@@ -50,5 +50,5 @@ export async function moveOffers(
     (offer) => `${offer.retailer} ${getOfferKey(basis, offer)}`,
   ).map((offer) => ({ ...offer, productId: target.id }));
   await insertRows(transaction, offers, mergedOffers);
-  await saveProductPrices(transaction, [{ product: target, basis, offers: mergedOffers }], now);
+  await storeProductPrices(transaction, [{ product: target, basis, offers: mergedOffers }], now);
 }

@@ -3,7 +3,7 @@ import type { Queryable } from "../db/client.js";
 import { mentionCorrections, type Correction } from "../db/schema/corrections.js";
 
 /** Adds the fields of `correction` to the mention's earlier corrections. */
-export async function saveCorrection(
+export async function storeCorrection(
   db: Queryable,
   mentionId: string,
   correction: Correction,

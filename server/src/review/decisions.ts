@@ -6,7 +6,7 @@ import type { Correction } from "../db/schema/corrections.js";
 import { mentionReports, mentions, type reviewStatusEnum } from "../db/schema/mentions.js";
 import { videos } from "../db/schema/videos.js";
 import { idSchema } from "../http/schemas.js";
-import { saveCorrection } from "./corrections.js";
+import { storeCorrection } from "./corrections.js";
 
 export interface Decision {
   reviewStatus: (typeof reviewStatusEnum.enumValues)[number];
@@ -33,7 +33,7 @@ async function applyDecision(
   if (mention.hasPaidPromotion && correction.sponsorship === null) {
     throw new Error(`mention ${mentionId} stays sponsored: its video declares paid promotion`);
   }
-  if (Object.keys(correction).length > 0) await saveCorrection(transaction, mentionId, correction);
+  if (Object.keys(correction).length > 0) await storeCorrection(transaction, mentionId, correction);
 
   const resolvedReports = await transaction
     .update(mentionReports)

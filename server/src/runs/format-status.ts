@@ -8,13 +8,16 @@ export function formatTime(time: Date | null): string {
   return time ? `${time.toISOString().slice(0, 16).replace("T", " ")} UTC` : "never";
 }
 
+function formatCount(name: string, count: number): string {
+  const noun = lowerCase(name.replace(/Count$/, ""));
+  return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
+}
+
 /** Formats the non-zero counters, e.g. `{ newVideoCount: 3 }` as "3 new videos". */
 export function formatCounts(counts: RunSummary["counts"]): string {
   const phrases = Object.entries(counts)
     .filter(([, count]) => count > 0)
-    .map(
-      ([name, count]) => `${count} ${lowerCase(name.replace(/Count$/, count === 1 ? "" : "s"))}`,
-    );
+    .map(([name, count]) => formatCount(name, count));
   return phrases.join(", ") || "nothing to do";
 }
 

@@ -6,6 +6,7 @@ import { AppError } from "../../src/errors.js";
 import { MS_PER_MINUTE } from "../../src/time.js";
 import { clock, db } from "../support/context.js";
 import { createUser } from "../support/factories.js";
+import { getSortedStatuses, sendConcurrentRequests } from "../support/requests.js";
 import {
   api,
   codeHasher,
@@ -16,7 +17,6 @@ import {
   startSignIn,
   verifyCode,
 } from "./auth-api.js";
-import { getSortedStatuses, sendConcurrentRequests } from "./requests.js";
 
 describe("POST /auth/email/start", () => {
   it("sends a 6-digit code to the trimmed, lower-cased address", async () => {

@@ -8,8 +8,8 @@ import { MS_PER_DAY, MS_PER_MINUTE } from "../../src/time.js";
 import { JWT_SECRET } from "../support/api.js";
 import { clock, db } from "../support/context.js";
 import { createUser } from "../support/factories.js";
+import { getSortedStatuses, sendConcurrentRequests } from "../support/requests.js";
 import { api } from "./auth-api.js";
-import { getSortedStatuses, sendConcurrentRequests } from "./requests.js";
 
 async function createTokens({ user, secret = JWT_SECRET } = {}) {
   return startSession(db, secret, (user ?? (await createUser())).id, clock.now());

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { saveSubscription } from "../../src/billing/subscriptions.js";
+import { storeSubscription } from "../../src/billing/subscriptions.js";
 import { users } from "../../src/db/schema/users.js";
 import { clock, db, getDaysAgo } from "../support/context.js";
 import { createUser } from "../support/factories.js";
@@ -67,10 +67,10 @@ it("does not let an earlier reply that arrives late undo a refund", async () => 
   const user = await createUser();
   const key = { store: "play_store", purchaseId: "token" };
   const active = { ...key, expiresAt: new Date("2027-02-09"), checkedAt: getDaysAgo(1) };
-  await saveSubscription(db, active, user.id);
-  await saveSubscription(db, { ...key, expiresAt: null, checkedAt: clock.now() });
+  await storeSubscription(db, active, user.id);
+  await storeSubscription(db, { ...key, expiresAt: null, checkedAt: clock.now() });
 
-  await saveSubscription(db, active);
+  await storeSubscription(db, active);
 
   expect(await getTier(user)).toBe("free");
 });

@@ -1,10 +1,10 @@
-import { createServer } from "node:net";
 import { once } from "node:events";
+import { createServer } from "node:net";
 import { sql } from "drizzle-orm";
 import { expect, it, onTestFinished, vi } from "vitest";
-import { PROCESS_TIMEOUT_MS, runProcess, startProcess } from "../support/processes.js";
 import { databaseUrl, db } from "../support/context.js";
 import { createCreator } from "../support/factories.js";
+import { PROCESS_TIMEOUT_MS, runProcess, startProcess } from "../support/processes.js";
 
 vi.setConfig({ testTimeout: PROCESS_TIMEOUT_MS });
 

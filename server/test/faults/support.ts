@@ -4,6 +4,8 @@ import { beforeEach, onTestFinished, vi } from "vitest";
 import { clock, db } from "../support/context.js";
 import { PROCESS_TIMEOUT_MS } from "../support/processes.js";
 
+// Importing this module prepares a test file for child processes that share its database.
+
 export const POLL_OPTIONS = { timeout: PROCESS_TIMEOUT_MS };
 
 vi.setConfig({ testTimeout: PROCESS_TIMEOUT_MS });

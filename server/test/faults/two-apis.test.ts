@@ -6,6 +6,7 @@ import { createAuthHeaders } from "../support/api.js";
 import { db } from "../support/context.js";
 import { startApi } from "../support/entry-points.js";
 import { createProduct, createUser } from "../support/factories.js";
+import { sendConcurrentRequests } from "../support/requests.js";
 import "./support.js";
 
 const email = "ada@example.com";
@@ -18,10 +19,10 @@ async function startTwoApis() {
 
   /** Sends concurrent requests to the two processes in turn, and counts the replies by status. */
   async function sendRequests(requestCount, sendRequest) {
-    const requests = range(requestCount).map((index) => {
+    const responses = await sendConcurrentRequests(requestCount, (index) => {
       return sendRequest(apiProcesses[index % 2].api, index);
     });
-    return countBy(await Promise.all(requests), ({ status }) => status);
+    return countBy(responses, ({ status }) => status);
   }
   return { mailbox, sendRequests };
 }

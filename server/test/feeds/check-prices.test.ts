@@ -4,10 +4,10 @@ import { pricePoints } from "../../src/db/schema/offers.js";
 import { runs } from "../../src/db/schema/runs.js";
 import { checkPrices } from "../../src/feeds/check-prices.js";
 import { addFeed, listFeeds, removeFeed } from "../../src/feeds/feed-registry.js";
-import { createLogger } from "../../src/logger.js";
 import { MS_PER_HOUR } from "../../src/time.js";
 import { clock, context, db } from "../support/context.js";
 import { startLocalServer } from "../support/local-server.js";
+import { createRecordingLogger } from "../support/recording-logger.js";
 import { toCsv } from "./fixtures.js";
 import { getOffers, getProduct, trackProduct } from "./imports.js";
 
@@ -122,11 +122,10 @@ describe("downloads", () => {
       (response, request) => response.send(`bad key: ${request.url}`),
     ],
   ])("keeps the URL's key out of logs, progress and history after %s", async (_case, reply) => {
-    const lines = [];
-    const write = (line) => lines.push(line);
+    const { lines, logger } = createRecordingLogger();
     await serveFeed(reply);
 
-    await checkPrices({ ...context, logger: createLogger({ level: "debug" }, { write }) }, write);
+    await checkPrices({ ...context, logger }, (message) => lines.push(message));
 
     const [{ lastError }] = await listFeeds(db);
     expect(lastError).not.toBeNull();

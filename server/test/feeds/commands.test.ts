@@ -4,7 +4,8 @@ import { createFeedsCommand } from "../../src/cli/feeds-command.js";
 import { createPricesCommand } from "../../src/cli/prices-command.js";
 import { executeCommand } from "../support/execute-command.js";
 import { startLocalServer } from "../support/local-server.js";
-import { toCsv, writeFeed } from "./fixtures.js";
+import { writeTemporaryFile } from "../support/temporary-files.js";
+import { toCsv } from "./fixtures.js";
 import { getOffers } from "./imports.js";
 
 function runFeedsCommand(...commandArguments) {
@@ -12,7 +13,7 @@ function runFeedsCommand(...commandArguments) {
 }
 
 it("imports a file with the given retailer, affiliation and currency", async () => {
-  const path = await writeFeed(toCsv([{ price: "20.00" }]));
+  const path = writeTemporaryFile(toCsv([{ price: "20.00" }]));
 
   await runFeedsCommand("import", path, "--retailer", "Petal", "--affiliate", "--currency", "cad");
 

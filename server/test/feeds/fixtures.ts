@@ -1,8 +1,3 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { onTestFinished } from "vitest";
-
 export const SERUM = {
   title: "Dew Serum",
   brand: "Acme",
@@ -19,13 +14,4 @@ export function toCsv(rows, delimiter = ",") {
     return header.map((name) => `"${(record[name] ?? "").replaceAll('"', '""')}"`);
   });
   return [header, ...lines].map((cells) => `${cells.join(delimiter)}\n`).join("");
-}
-
-/** Writes `content` to a file that exists until the test ends, and returns its path. */
-export async function writeFeed(content) {
-  const directory = await mkdtemp(join(tmpdir(), "dewly-feed-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const path = join(directory, "feed");
-  await writeFile(path, content);
-  return path;
 }

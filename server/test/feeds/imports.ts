@@ -5,10 +5,11 @@ import { listOffers } from "../../src/prices/offers.js";
 import { createDevice } from "../notifications/fixtures.js";
 import { clock, context, db } from "../support/context.js";
 import { createSave, createUser } from "../support/factories.js";
-import { toCsv, writeFeed } from "./fixtures.js";
+import { writeTemporaryFile } from "../support/temporary-files.js";
+import { toCsv } from "./fixtures.js";
 
-export async function importContent(content, settings = {}) {
-  const location = await writeFeed(content);
+export function importContent(content, settings = {}) {
+  const location = writeTemporaryFile(content);
   return importFeed(context, { location, retailer: "Shop A", isAffiliate: false, ...settings });
 }
 

@@ -3,11 +3,12 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { getValue, getValues } from "../../src/feeds/feed-row.js";
 import { readFeed } from "../../src/feeds/read-feed.js";
-import { toCsv, writeFeed } from "./fixtures.js";
+import { writeTemporaryFile } from "../support/temporary-files.js";
+import { toCsv } from "./fixtures.js";
 
 async function readRows(content) {
   const rows = [];
-  for await (const row of readFeed(await writeFeed(content))) rows.push(row);
+  for await (const row of readFeed(writeTemporaryFile(content))) rows.push(row);
   return rows;
 }
 

@@ -29,8 +29,9 @@ it("leaves exactly the last extraction's mentions, whatever was stored before", 
 
       const stored = await listMentions();
       expect(stored).toHaveLength(extracted.length);
-      for (const mention of extracted)
+      for (const mention of extracted) {
         expect(stored).toContainEqual(expect.objectContaining(mention));
+      }
     }),
     { numRuns: 50 },
   );

@@ -10,9 +10,9 @@ import {
   startSignIn,
   verifyCode,
 } from "../auth/auth-api.js";
-import { sendConcurrentRequests } from "../auth/requests.js";
 import { db } from "../support/context.js";
 import { createUser } from "../support/factories.js";
+import { sendConcurrentRequests } from "../support/requests.js";
 import { createPagesApi } from "./pages-api.js";
 
 const api = createPagesApi();

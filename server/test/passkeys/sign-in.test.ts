@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { consumeChallenge } from "../../src/passkeys/challenges.js";
 import { MS_PER_MINUTE } from "../../src/time.js";
-import { getSortedStatuses, sendConcurrentRequests } from "../auth/requests.js";
 import { clock, context } from "../support/context.js";
+import { getSortedStatuses, sendConcurrentRequests } from "../support/requests.js";
 import {
   api,
   createDevice,

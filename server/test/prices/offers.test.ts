@@ -97,7 +97,7 @@ describe("last known price", () => {
     expect(await getProduct()).toMatchObject({ lowestPrice: "20.00", priceStatus });
   });
 
-  it("yields to a dearer current offer", async () => {
+  it("yields to a more expensive current offer", async () => {
     await importPrice("15.00");
     clock.advance(73 * MS_PER_HOUR);
     await importPrice("20.00", "Shop B");

@@ -1,7 +1,7 @@
 import { createMentionsCommand } from "../../src/cli/mentions-command.js";
 import { mentionReports } from "../../src/db/schema/mentions.js";
-import { executeCommand } from "../support/execute-command.js";
 import { db } from "../support/context.js";
+import { executeCommand } from "../support/execute-command.js";
 
 export function runMentionsCommand(...commandArguments) {
   return executeCommand(createMentionsCommand(), commandArguments);

@@ -7,11 +7,11 @@ const SERVER_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
 
 export const PROCESS_TIMEOUT_MS = 180_000;
 
-/** Runs a TypeScript entry point with `env` as its whole environment. */
-export function startProcess(args, env) {
+/** Runs a TypeScript entry point with `environment` as its whole environment. */
+export function startProcess(args, environment) {
   const child = spawn(process.execPath, ["--import", "tsx", ...args], {
     cwd: SERVER_DIRECTORY,
-    env,
+    env: environment,
   });
   onTestFinished(() => child.kill("SIGKILL"));
   const output = { stdout: "", stderr: "" };
@@ -34,6 +34,6 @@ export function startProcess(args, env) {
   };
 }
 
-export function runProcess(args, env) {
-  return startProcess(args, env).result;
+export function runProcess(args, environment) {
+  return startProcess(args, environment).result;
 }

@@ -39,7 +39,7 @@ export const products = pgTable(
     /** Null until the first import of a full-size offer, which also fixes `referenceSize`. */
     currency: char({ length: 3 }),
     referenceSize: text(),
-    // The next four columns are derived from offers by saveProductPrices.
+    // The next four columns are derived from offers by storeProductPrices.
     lowestPrice: money(),
     priceStatus: priceStatusEnum(),
     priceCheckedAt: timestamptz(),

@@ -3,12 +3,12 @@ import { groupBy, partition } from "es-toolkit";
 import { offers, priceHolds } from "../db/schema/offers.js";
 import { choosePriceBasis } from "../prices/choose-basis.js";
 import { isHoldActive, planOffers, type Variant } from "../prices/plan-offers.js";
-import { loadProductOffers, saveProductPrices } from "../prices/product-prices.js";
+import { loadProductOffers, storeProductPrices } from "../prices/product-prices.js";
 import { insertRows, isAnyOf } from "../products/bulk-rows.js";
 import type { ImportJob } from "./import-job.js";
 
 /** Replaces the retailer's offers of each product. A product without variants loses them. */
-export async function saveOffers(
+export async function storeOffers(
   job: ImportJob,
   variantsByProductId: Map<string, Variant[]>,
 ): Promise<void> {
@@ -54,7 +54,7 @@ export async function saveOffers(
   await transaction.delete(offers).where(isAnyOf(offers.id, replacedIds));
   await insertRows(transaction, offers, checkedOffers);
   await insertRows(transaction, priceHolds, holds);
-  await saveProductPrices(transaction, plans, now);
+  await storeProductPrices(transaction, plans, now);
 
   summary.offerCount += checkedOffers.length;
   summary.withdrawnCount += plans.flatMap((plan) => plan.withdrawnOffers).length;
