@@ -1,4 +1,5 @@
 import type { Context } from "../context.js";
+import { acquireLock } from "../db/locks.js";
 import { preferIndexScans } from "../products/bulk-rows.js";
 import { lockCatalog } from "../products/catalog-lock.js";
 import { parseFeedSettings, type FeedSettings } from "./feed-settings.js";
@@ -37,6 +38,8 @@ export async function importFeed(
   const summary = createImportSummary();
 
   await db.transaction(async (transaction) => {
+    // Taken before the download, so that a slow import cannot overwrite a later one's prices.
+    await acquireLock(transaction, `feed_import:${settings.retailer}`);
     const job: ImportJob = {
       ...settings,
       transaction,
