@@ -1,22 +1,9 @@
-import pg from "pg";
 import type { z } from "zod";
 import { loadConfig } from "../config.js";
 import type { Context } from "../context.js";
 import { databaseConfigSchema, withDatabase } from "../db/client.js";
-import { unwrapQueryError } from "../db/errors.js";
 import { createLogger } from "../logger.js";
 import { systemClock } from "../time.js";
-
-const UNDEFINED_TABLE_SQLSTATE = "42P01";
-
-function addMigrationHint(error: unknown): unknown {
-  const cause = unwrapQueryError(error);
-  const isMissingTable =
-    cause instanceof pg.DatabaseError && cause.code === UNDEFINED_TABLE_SQLSTATE;
-  return isMissingTable
-    ? new Error(`${cause.message}; run "npm run db:migrate"`, { cause })
-    : error;
-}
 
 /**
  * Runs a command's `action` with a database connection. `configSchemas` names the configuration
@@ -30,11 +17,7 @@ export async function runCommand<Schemas extends Record<string, z.ZodType>>(
   loadConfig({ ...configSchemas, database: databaseConfigSchema });
   const { database } = loadConfig({ database: databaseConfigSchema });
   const logger = createLogger({ level: "silent" });
-  try {
-    await withDatabase(database.url, logger, (db) => {
-      return action({ db, logger, clock: systemClock }, loadConfig(configSchemas));
-    });
-  } catch (error) {
-    throw addMigrationHint(error);
-  }
+  await withDatabase(database.url, logger, (db) => {
+    return action({ db, logger, clock: systemClock }, loadConfig(configSchemas));
+  });
 }

@@ -4,6 +4,9 @@ import pg from "pg";
 /** SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), e.g. "57P01". */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
+/** undefined_table and undefined_column. */
+const MISSING_MIGRATION_SQLSTATES = ["42P01", "42703"];
+
 /** Drizzle's wrapper lists the query's parameter values in its message; its cause does not. */
 export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
@@ -13,6 +16,9 @@ export function unwrapQueryError(error: unknown): unknown {
 export function describeError(error: unknown): string {
   const cause = unwrapQueryError(error);
   if (cause instanceof AggregateError) return cause.errors.map(describeError).join("; ");
+  if (cause instanceof pg.DatabaseError && MISSING_MIGRATION_SQLSTATES.includes(cause.code ?? "")) {
+    return `${cause.message}; run "npm run db:migrate"`;
+  }
   return cause instanceof Error ? cause.message : String(cause);
 }
 
