@@ -1,9 +1,10 @@
+import { uniqBy } from "es-toolkit";
 import words from "../data/words.json" with { type: "json" };
 import { isConnector, isNumber, type Token } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
 import type { CatalogProduct } from "../types.js";
 import type { BrandIndex } from "./brand-index.js";
-import { matchBrandKey, type BrandMatch } from "./find-brands.js";
+import { matchBrandKey } from "./find-brands.js";
 import {
   detectProductType,
   isAccessory,
