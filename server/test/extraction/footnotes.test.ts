@@ -17,6 +17,7 @@ it.each([
   ["* = affiliate link, ** = gifted", ["serum"]],
   ["* gifted ** affiliate link", ["lip-oil"]],
   ["Gifted*", ["lip-oil"]],
+  ["*gifted, the rest I bought", ["lip-oil"]],
   ["Products marked * were sent to me by PR companies", ["lip-oil"]],
   ["*Ad - affiliate link", []],
   ["* Some products were sent to me", []],

@@ -137,15 +137,22 @@ describe("a disclosure near a brand", () => {
 });
 
 describe("an unrelated sponsor", () => {
-  it.each(["This video is sponsored by Sitewright.", "Thanks to Sitewright for sponsoring! #ad"])(
-    "marks the video and no mention: %s",
-    (note) => {
-      expect(extractFrom(createVideo(note))).toMatchObject({
-        isSponsoredVideo: true,
-        mentions: [{ sponsorship: null }, { sponsorship: null }],
-      });
-    },
-  );
+  it.each([
+    "This video is sponsored by Sitewright.",
+    "Sponsored by sitewright.com",
+    "Thanks to Sitewright for sponsoring! #ad",
+  ])("marks the video and no mention: %s", (note) => {
+    expect(extractFrom(createVideo(note))).toMatchObject({
+      isSponsoredVideo: true,
+      mentions: [{ sponsorship: null }, { sponsorship: null }],
+    });
+  });
+
+  it("explains an 'AD' in the title", () => {
+    const video = { ...createVideo("Sponsored by Sitewright"), title: "My routine | AD" };
+
+    expect(listSponsoredIds(video)).toEqual([]);
+  });
 
   it("does not cover a brand that is spoken soon after", () => {
     const captions = createCaptions({
@@ -190,7 +197,9 @@ it.each([
   "Some products were sent to me.",
   "This video contains PR samples.",
   "I was gifted a scarf.",
-])("marks only the video when a gift identifies no product: %s", (note) => {
+  "Products were sent to me or bought by me.",
+  "Scarf (ad) https://shop.example/a",
+])("marks only the video when a disclosure identifies no product: %s", (note) => {
   expect(extractFrom(createVideo(note))).toMatchObject({
     isSponsoredVideo: true,
     mentions: [{ sponsorship: null }, { sponsorship: null }],

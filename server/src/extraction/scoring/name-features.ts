@@ -13,6 +13,7 @@ export function measureNameFeatures(
   coverage: NameCoverage,
 ): Features<typeof weights.name> {
   const { omitted, missing, hasPrefix, isComplete } = coverage;
+  // E.g. "No. 3", which is a name although it has no content word.
   const isNumberedName = hasPrefix && aligned.some(isNumber);
   return {
     evidence: coverage.evidence,

@@ -1,5 +1,9 @@
 import { takeRightWhile, takeWhile } from "es-toolkit";
 import words from "../data/words.json" with { type: "json" };
+import type { Alignment } from "../matching/align-names.js";
+import { hasBrandTokens } from "../matching/anchors.js";
+import { isBrandSuffix } from "../matching/brand-index.js";
+import { isAccessory, isTypeWord, isVariantWord } from "../matching/product-types.js";
 import { followsConjunction, getSpanTokens, type Passage } from "../text/passages.js";
 import {
   getClauseBefore,
@@ -10,10 +14,6 @@ import {
   type Token,
 } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
-import type { Alignment } from "../matching/align-names.js";
-import { hasBrandTokens } from "../matching/anchors.js";
-import { isBrandSuffix } from "../matching/brand-index.js";
-import { isAccessory, isTypeWord, isVariantWord } from "../matching/product-types.js";
 
 /** The words with which the creator names a product, of which an alignment may explain only some. */
 export interface NounPhrase {

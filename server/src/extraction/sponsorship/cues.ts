@@ -70,6 +70,14 @@ const NAMING_PHRASES = indexCuePhrases([
 ]);
 const UNNAMED_PHRASES = indexCuePhrases(["unnamed", "label"]);
 
+export function isHashtag({ passage, start }: Cue): boolean {
+  return passage.tokens[start]?.type === "hashtag";
+}
+
+export function isWholeLine({ passage, start, end }: Cue): boolean {
+  return end - start === passage.tokens.length;
+}
+
 function followsSlash(passage: Passage, index: number): boolean {
   return getSeparator(passage, index).trimEnd() === "/";
 }
@@ -102,7 +110,7 @@ export function isNegated({ passage, sentence, start }: Cue): boolean {
 function isStandalone(cue: Cue): boolean {
   const { passage, start, end } = cue;
   const { tokens, text } = passage;
-  if (tokens[start]?.type === "hashtag") return true;
+  if (isHashtag(cue)) return true;
 
   const previous = tokens[start - 1];
   const opensClause = isDelimited(passage, start) || previous?.type !== "word";

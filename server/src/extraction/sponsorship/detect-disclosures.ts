@@ -5,11 +5,12 @@ import { formatExcerpt } from "../text/excerpts.js";
 import { getSpanText, type Passage } from "../text/passages.js";
 import type { Span } from "../text/tokens.js";
 import type { Sponsorship } from "../types.js";
-import { findCues, isNegated, type Cue } from "./cues.js";
+import { findCues, isNegated, isWholeLine, type Cue } from "./cues.js";
+import { isItemLabel, isProductGift, isUniversal, isVideoWideGift } from "./extent.js";
 import { findDefinedMarker, listLineMarkers } from "./footnotes.js";
 import { findNearbyBrands, locateBrands, type BrandLocations } from "./nearby-brands.js";
 import { findSponsor, type Sponsor } from "./sponsors.js";
-import { isProductGift, isStatement, isUniversal, isVideoWideGift } from "./statements.js";
+import { isStatement } from "./statements.js";
 
 /** The mentions that a disclosure makes sponsored. */
 type Scope =
@@ -39,9 +40,8 @@ const MAX_EVIDENCE_LENGTH = 80;
 const BRAND_REASONS = { paid: "paid_by_brand", gifted: "gifted_by_brand" } as const;
 
 /** E.g. "Sponsored:" or "PR PRODUCTS". An "AD" without a colon is about the whole video. */
-function isSectionLabel({ passage, start, end, compensation }: Cue): boolean {
-  const isWholeLine = end - start === passage.tokens.length;
-  return passage.text.endsWith(":") || (isWholeLine && compensation === "gifted");
+function isSectionLabel(cue: Cue): boolean {
+  return cue.passage.text.endsWith(":") || (isWholeLine(cue) && cue.compensation === "gifted");
 }
 
 /** Finds what a cue covers when it names no sponsor, from its position in the text. */
@@ -56,6 +56,7 @@ function findImpliedScope(cue: Cue, facts: VideoFacts): Scope | null {
   if (isSectionLabel(cue) && facts.productHeadings.has(passage))
     return { type: "section", heading: passage };
   if (cue.syntax === "label" && passage.text.endsWith(":")) return null;
+  if (isItemLabel(cue)) return { type: "unspecified" };
   if (cue.compensation === "paid") return { type: "video", isExplicit: false };
   if (isVideoWideGift(cue, facts.isSingleBrandVideo)) {
     return { type: "video", isExplicit: isUniversal(cue) };

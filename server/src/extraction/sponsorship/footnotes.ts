@@ -1,13 +1,12 @@
-import disclosureWords from "../data/disclosure-words.json" with { type: "json" };
 import { getSpanTokens, type Passage } from "../text/passages.js";
 import { hasWord, tokenizeText } from "../text/tokens.js";
 import { createWordSet } from "../text/word-forms.js";
-import type { Cue } from "./cues.js";
-import { AFFILIATE_WORDS, isPartial } from "./statements.js";
+import { isHashtag, isWholeLine, type Cue } from "./cues.js";
+import { isPartial } from "./extent.js";
+import { AFFILIATE_WORDS, LEGEND_WORDS } from "./statements.js";
 
 /** E.g. "*", "**", "†" or "🎁". A plus sign counts only in brackets, since names contain it. */
 const MARKER_PATTERN = /\*+|[†‡^°~]+|\(\+\)|(?![®™©])\p{Extended_Pictographic}/gu;
-const LEGEND_WORDS = createWordSet(disclosureWords.legendWords);
 const ASTERISK_WORDS = createWordSet(["asterisk", "asterix", "star", "starred"]);
 const STATEMENT_WORDS = createWordSet(["this", "these", "all", "everything"]);
 
@@ -21,15 +20,14 @@ export function listLineMarkers({ source, text }: Passage): string[] {
 
 /** Whether a marker before the cue is a footnote ("*PR sample") and not emphasis or a bullet. */
 function isFootnote(cue: Cue, marker: string, usedMarkers: Set<string>): boolean {
-  const { passage, sentence, start, compensation } = cue;
-  if (passage.tokens[start]?.type === "hashtag" || passage.text.endsWith(marker) || isPartial(cue))
-    return false;
+  const { passage, sentence, compensation } = cue;
+  if (isHashtag(cue) || passage.text.endsWith(marker) || isPartial(cue)) return false;
   const isAboutVideo = hasWord(getSpanTokens(passage, sentence), STATEMENT_WORDS);
   const isUsed = usedMarkers.has(marker);
   return compensation === "paid" ? isUsed && !isAboutVideo : isUsed || !isAboutVideo;
 }
 
-/** Whether the marker means an affiliate link: "*Ad - affiliate link", "* is affiliate, PR is noted". */
+/** Whether the marker means an affiliate link: "*Ad - affiliate link". */
 function marksAffiliateLink({ compensation }: Cue, textBefore: string, textAfter: string): boolean {
   const sinceMarker = textBefore.split(MARKER_PATTERN).slice(1).at(-1) ?? "";
   const untilMarker = compensation === "paid" ? textAfter.split(MARKER_PATTERN)[0] : "";
@@ -53,8 +51,8 @@ export function findDefinedMarker(cue: Cue, usedMarkers: Set<string>): string | 
   const markerAfter = listMarkers(textAfter).at(0);
 
   if (hasWord(tokens, ASTERISK_WORDS)) return markerBefore ?? "*";
-  const isWholeLine = cue.end - cue.start === passage.tokens.length;
-  if (isWholeLine && !markerBefore && markerAfter && usedMarkers.has(markerAfter))
+  // E.g. "Gifted*".
+  if (isWholeLine(cue) && !markerBefore && markerAfter && usedMarkers.has(markerAfter))
     return markerAfter;
   if (hasWord(tokens, LEGEND_WORDS) || (textBefore + textAfter).includes("=")) {
     return markerBefore ?? markerAfter ?? null;

@@ -22,6 +22,7 @@ interface Name extends Span {
 const MAX_SPONSOR_TOKEN_DISTANCE = 8;
 const MAX_GRATITUDE_TOKEN_DISTANCE = 5;
 const COMPANY_PREPOSITIONS = new Set(["at", "from"]);
+const PARTNER_PREPOSITIONS = new Set(["at", "with"]);
 const NAME_CONNECTORS = new Set(["and", "at", "new", "with", "x"]);
 const DETERMINERS = new Set(["my", "the", "this"]);
 const FILLER_WORDS = createWordSet(disclosureWords.fillerWords);
@@ -90,7 +91,7 @@ function skipToBrand({ passage, syntax }: Cue, names: Name[]): Name[] {
   });
   const isSponsor =
     syntax === "sponsorBefore" ||
-    between.at(-1)?.word === "with" ||
+    hasWord(between.slice(-1), PARTNER_PREPOSITIONS) ||
     (syntax === "sponsorAfter" && followsConjunction(passage, brand.start));
   return isOnePhrase && isSponsor ? names.slice(brandIndex) : names;
 }
@@ -121,7 +122,9 @@ function classifySponsor(cue: Cue, span: Span, nearest: Name | undefined): Spons
     return isProduct && cue.compensation === "paid" ? "unnamed" : "brand";
   }
   if (hasWord(tokens, GENERIC_SPONSORS)) return "generic";
-  return nearest ? "unrelated" : "unnamed";
+  // A name that follows may also be a link, or consist of function words.
+  const hasName = nearest || (cue.syntax === "sponsorAfter" && !cue.passage.text.endsWith(":"));
+  return hasName ? "unrelated" : "unnamed";
 }
 
 export function findSponsor(index: BrandIndex, cue: Cue): Sponsor {
