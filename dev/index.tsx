@@ -1,4 +1,5 @@
-import "@expo/metro-runtime";
+// In the browser preview, NativeWind throws if its runtime loads before the stylesheet.
+import "@/global.css";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 import { App } from "@/app/app";

@@ -9,7 +9,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
   const { t } = useTranslation();
   return (
     <View className="flex-1 bg-background">
-      <EmptyState icon="bandage" title={t("errors.title")} message={t("errors.crashed")}>
+      <EmptyState isFailure icon="bandage" title={t("errors.title")} message={t("errors.crashed")}>
         <Button title={t("common.retry")} onPress={resetErrorBoundary} />
       </EmptyState>
     </View>

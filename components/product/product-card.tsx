@@ -39,7 +39,12 @@ export function ProductCard({
         className="gap-1"
       >
         <View className="mb-1">
-          <ProductImage product={product} iconSize={44} className="aspect-[10/11] rounded-2xl" />
+          <ProductImage
+            product={product}
+            iconSize={44}
+            uncroppedClassName="px-3 pb-8 pt-4"
+            className="aspect-[10/11] rounded-2xl"
+          />
           <ImageBadges product={product} />
         </View>
         <ProductName product={product} />

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
 import type { ProductDetail, ProductPreview } from "@/lib/api/generated";
+import { hasLongName } from "@/lib/format/products";
 import { isAtHistoricLow } from "@/lib/prices";
 import { PriceLine } from "./price-line";
 
@@ -23,7 +24,7 @@ export function ProductTitle({ product, detail }: ProductTitleProps): ReactEleme
         </Text>
         <Badge tone="neutral" text={t(`categories.${product.category}`)} />
       </View>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={hasLongName(product) ? "heading" : "title"}>
         {product.name}
       </Text>
       <PriceLine

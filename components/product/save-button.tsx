@@ -17,7 +17,10 @@ import { mergeClassNames } from "@/lib/class-names";
 import { formatProductName } from "@/lib/format/products";
 
 const VARIANTS = {
-  overlay: { container: "absolute right-2 top-2 h-9 w-9 bg-surface", iconSize: 20 },
+  overlay: {
+    container: "absolute right-2 top-2 h-9 w-9 border border-border bg-surface",
+    iconSize: 20,
+  },
   plain: { container: "h-11 w-11", iconSize: 23 },
   tonal: { container: "h-[52px] w-[52px] bg-primary-container", iconSize: 24 },
 };

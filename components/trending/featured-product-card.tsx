@@ -11,7 +11,8 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useOpenProduct } from "@/hooks/catalog/use-product-preview";
 import type { ProductSort, ProductSummary } from "@/lib/api/generated";
-import { formatMentionCounts, formatProductLabel } from "@/lib/format/products";
+import { mergeClassNames } from "@/lib/class-names";
+import { formatMentionCounts, formatProductLabel, hasLongName } from "@/lib/format/products";
 import { joinLabel } from "@/lib/format/text";
 
 interface FeaturedProductCardProps {
@@ -48,7 +49,11 @@ export function FeaturedProductCard({ product, sort }: FeaturedProductCardProps)
               <Text variant="label" numberOfLines={1}>
                 {product.brand}
               </Text>
-              <Text variant="heading" numberOfLines={3} className="mb-1">
+              <Text
+                variant="heading"
+                numberOfLines={4}
+                className={mergeClassNames("mb-1", hasLongName(product) && "text-large")}
+              >
                 {product.name}
               </Text>
               <AvatarStack urls={product.creatorAvatarUrls} size={24} />

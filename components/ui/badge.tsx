@@ -5,7 +5,11 @@ import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
 const TONES = {
-  surface: { container: "bg-surface", text: "text-secondary", iconColor: "secondary" },
+  surface: {
+    container: "border border-border bg-surface py-0.5",
+    text: "text-secondary",
+    iconColor: "secondary",
+  },
   neutral: { container: "bg-surface-variant", text: "text-secondary", iconColor: "secondary" },
   primary: { container: "bg-primary-container", text: "text-primary", iconColor: "primary" },
   organic: { container: "bg-organic-container", text: "text-organic", iconColor: "organic" },

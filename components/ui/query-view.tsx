@@ -19,19 +19,34 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
 
   if (isNotFoundError(query.error)) {
     return (
-      <EmptyState icon="compass" title={t("errors.notFoundTitle")} message={t("errors.notFound")}>
+      <EmptyState
+        isFailure
+        icon="compass"
+        title={t("errors.notFoundTitle")}
+        message={t("errors.notFound")}
+      >
         <Button title={t("common.browseTrending")} onPress={() => openTab("Trending")} />
       </EmptyState>
     );
   }
   if (isOffline) {
     return (
-      <EmptyState icon="cloud-offline" title={t("offline.title")} message={t("offline.message")} />
+      <EmptyState
+        isFailure
+        icon="cloud-offline"
+        title={t("offline.title")}
+        message={t("offline.message")}
+      />
     );
   }
   if (query.isError) {
     return (
-      <EmptyState icon="alert-circle" title={t("errors.title")} message={t("errors.loadFailed")}>
+      <EmptyState
+        isFailure
+        icon="alert-circle"
+        title={t("errors.title")}
+        message={t("errors.loadFailed")}
+      >
         <Button title={t("common.retry")} onPress={() => void query.refetch()} />
       </EmptyState>
     );

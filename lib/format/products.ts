@@ -3,6 +3,8 @@ import { i18n } from "../i18n";
 import { formatPrice } from "./numbers";
 import { joinDetails, joinLabel } from "./text";
 
+const MAX_SHORT_NAME_LENGTH = 32;
+
 export function formatProductName(product: ProductPreview): string {
   return `${product.brand} ${product.name}`;
 }
@@ -41,4 +43,9 @@ export function formatProductLabel(
 /** "Shop $35.70 at Glowmart" */
 export function formatShopTitle({ price, currency, retailer }: Offer): string {
   return i18n.t("product.shopAt", { price: formatPrice(price, currency), retailer });
+}
+
+/** A long name gets smaller type where it is a title. */
+export function hasLongName(product: ProductPreview): boolean {
+  return product.name.length > MAX_SHORT_NAME_LENGTH;
 }
