@@ -31,6 +31,8 @@ export function App({ services }: { services: Services }): ReactElement {
         <PersistQueryClientProvider
           client={runtime.queryClient}
           persistOptions={runtime.persistOptions}
+          // Restored data is refetched however recent it is, which also detects a server that is down.
+          onSuccess={() => void runtime.queryClient.invalidateQueries()}
         >
           <GestureHandlerRootView>
             <SafeAreaProvider>

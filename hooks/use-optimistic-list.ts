@@ -28,8 +28,11 @@ export function useOptimisticList<Item>(
   }
 
   function refetchAfterLastMutation(): void {
-    const isLastMutation = queryClient.isMutating({ mutationKey: queryKey }) === 1;
-    if (isLastMutation) void queryClient.invalidateQueries({ queryKey });
+    if (queryClient.isMutating({ mutationKey: queryKey }) > 1) return;
+    // Invalidation alone would keep a first fetch that started before the mutation.
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.invalidateQueries({ queryKey }));
   }
 
   return {

@@ -27,6 +27,16 @@ describe("a heart", () => {
     expect(screen.getByLabelText("Remove Acme Dew Serum from Saved")).toBeVisible();
   });
 
+  it("fills when the first load of the saves is slower than the save", async () => {
+    const replies = { "GET /me/saved/index": stallReply, "PUT /me/saved/product-1": {} };
+    const { api } = await renderApp({ user, replies });
+    api.replies["GET /me/saved/index"] = createPage([{ productId: "product-1" }]);
+
+    await pressControl("Save Acme Dew Serum");
+
+    expect(screen.getByLabelText("Remove Acme Dew Serum from Saved")).toBeVisible();
+  });
+
   it("empties again and says so when the save fails", async () => {
     const { api } = await renderApp({
       user,
