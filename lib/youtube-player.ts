@@ -1,6 +1,6 @@
 export type PlaybackFailure = "removed" | "embedding_refused" | "load_failed";
 
-/** The IFrame player's error codes. Any other failure may pass on a retry. */
+/** The IFrame player's error codes. Any other failure may be transient. */
 const FAILURE_BY_ERROR_CODE: Record<string, PlaybackFailure> = {
   100: "removed",
   101: "embedding_refused",

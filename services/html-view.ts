@@ -9,5 +9,7 @@ export interface HtmlViewProps {
   ref: Ref<HtmlViewHandle>;
   html: string;
   label: string;
+  /** The system terminated the page's process. */
+  onCrash: () => void;
   onMessage: (message: string) => void;
 }

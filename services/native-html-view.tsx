@@ -14,7 +14,13 @@ const shouldStartLoad: WebViewProps["onShouldStartLoadWithRequest"] = ({ url, is
   return false;
 };
 
-export function NativeHtmlView({ ref, html, label, onMessage }: HtmlViewProps): ReactElement {
+export function NativeHtmlView({
+  ref,
+  html,
+  label,
+  onCrash,
+  onMessage,
+}: HtmlViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({
     injectJavaScript: (script) => webViewRef.current?.injectJavaScript(script),
@@ -32,6 +38,8 @@ export function NativeHtmlView({ ref, html, label, onMessage }: HtmlViewProps): 
       scrollEnabled={false}
       onShouldStartLoadWithRequest={shouldStartLoad}
       onOpenWindow={(event) => openWebPage(event.nativeEvent.targetUrl)}
+      onContentProcessDidTerminate={onCrash}
+      onRenderProcessGone={onCrash}
       onMessage={(event) => onMessage(event.nativeEvent.data)}
     />
   );

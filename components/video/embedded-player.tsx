@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
 import { useRuntime } from "@/hooks/use-runtime";
 import {
   createPlayerPage,
@@ -31,11 +32,20 @@ export function EmbeddedPlayer({
     if (!isVisible) viewRef.current?.injectJavaScript(PAUSE_SCRIPT);
   }, [isVisible]);
 
+  // Android's web view keeps playing in the background.
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "background") viewRef.current?.injectJavaScript(PAUSE_SCRIPT);
+    });
+    return () => subscription.remove();
+  }, []);
+
   return (
     <HtmlView
       ref={viewRef}
       label={t("video.player")}
       html={createPlayerPage(videoId, firstRequest.startSec)}
+      onCrash={() => onFailure("load_failed")}
       onMessage={(message) => onFailure(toPlaybackFailure(message))}
     />
   );

@@ -9,7 +9,7 @@ export interface PlaybackRequest {
 
 export interface PlayerProps {
   request: PlaybackRequest;
-  /** False while another screen covers the player. */
+  /** False while anything covers the player. */
   isVisible: boolean;
   onFailure: (failure: PlaybackFailure) => void;
 }

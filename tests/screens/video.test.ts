@@ -62,6 +62,28 @@ it("needs a connection", async () => {
   expect(screen.getByText("Needs connection")).toBeVisible();
 });
 
+it("keeps its position through a lost connection", async () => {
+  await renderVideo();
+  act(() => fakePlayer.emitStatus("readyToPlay"));
+  fakePlayer.currentTime = 600;
+
+  await setNetworkConnected(false);
+  await setNetworkConnected(true);
+  act(() => fakePlayer.emitStatus("readyToPlay"));
+
+  expect(fakePlayer.currentTime).toBe(600);
+});
+
+it("pauses while a web page covers it", async () => {
+  await renderVideo();
+  act(() => fakePlayer.emitStatus("readyToPlay"));
+  openBrowserAsync.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 200)));
+
+  await pressControl("Open on video platform");
+
+  expect(fakePlayer.pause).toHaveBeenCalledTimes(1);
+});
+
 it("quotes the disclosure", async () => {
   const sponsorship = {
     reason: "gifted_by_brand",
