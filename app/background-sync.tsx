@@ -8,7 +8,7 @@ import { useSavedProducts } from "@/hooks/saves/use-saved-products";
 
 /** The work that belongs to no screen. It renders nothing, so its updates re-render no screen. */
 export function BackgroundSync(): null {
-  // Loading these at sign-in makes them available offline, and spares screens a second request.
+  // Loading these at sign-in makes them available offline, and avoids a second request per screen.
   useUser();
   useSavedProducts();
   useFollowedCreators();

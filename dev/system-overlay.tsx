@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
 });
 
 /** On iOS a native modal covers every view of the app's own window. */
-const TopLayer = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
+const OverlayContainer = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
 
 function Dialog({ dialog }: { dialog: SystemDialog }): ReactElement {
   return (
@@ -82,13 +82,13 @@ export function SystemOverlay(): ReactElement | null {
   const { dialog, banners } = useSystemOverlayStore();
   if (!dialog && banners.length === 0) return null;
   return (
-    <TopLayer>
+    <OverlayContainer>
       <View style={styles.banners}>
         {banners.map((banner) => (
           <Banner key={banner.id} banner={banner} />
         ))}
       </View>
       {dialog && <Dialog dialog={dialog} />}
-    </TopLayer>
+    </OverlayContainer>
   );
 }

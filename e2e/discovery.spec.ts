@@ -84,6 +84,18 @@ test("a category chip filters Trending", async ({ page }) => {
   await expect(getButton(page, /Jelly Lip Oil.*No\. 1 this month/)).toBeVisible();
 });
 
+test("dragging a sheet down closes it", async ({ page }) => {
+  await page.goto("/");
+  await getButton(page, "Sort by Most loved").click();
+
+  await getHeading(page, "Sort by").hover();
+  await page.mouse.down();
+  await page.mouse.move(60, 800, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getHeading(page, "Sort by")).toHaveCount(0);
+});
+
 test("dragging on the chart shows a day's price", async ({ page, backend }) => {
   await page.goto(`/products/${(await backend.findProduct("Cloud Water Cream")).id}`);
 

@@ -1,7 +1,7 @@
 import type { User } from "@/lib/api/generated";
 import { rootNavigation, type BlockedAction } from "@/lib/navigation";
 import { queryKeys } from "@/lib/query/keys";
-import { ensureOnline } from "@/lib/write-feedback";
+import { checkOnlineOrShowToast } from "@/lib/write-feedback";
 import { useFollowCreator } from "./follows/use-follow-creator";
 import { useSaveProduct } from "./saves/use-save-product";
 import { useRuntime } from "./use-runtime";
@@ -14,7 +14,7 @@ export function usePerformAction(): (action: BlockedAction) => void {
 
   // State is read at call time: Sign-in and Paywall call this right after changing it.
   return (action) => {
-    if (!ensureOnline(action.type)) return;
+    if (!checkOnlineOrShowToast(action.type)) return;
     const userId = sessionStore.getState().session?.userId;
     if (!userId) return rootNavigation.navigate("SignIn", { action });
     if (action.type === "save") return saveProduct(action.product);

@@ -1,3 +1,4 @@
+import { PasskeyError } from "@/services/passkeys";
 import { hasErrorCode } from "./api/errors";
 import { i18n } from "./i18n";
 import { selectIsOffline, useConnectionStore } from "./stores/connection";
@@ -6,7 +7,7 @@ import { showToast } from "./stores/toast";
 type WriteType = "save" | "follow" | "upgrade" | "change";
 
 /** Returns true when online. Otherwise tells the user why the write cannot be made. */
-export function ensureOnline(writeType: WriteType): boolean {
+export function checkOnlineOrShowToast(writeType: WriteType): boolean {
   if (!selectIsOffline(useConnectionStore.getState())) return true;
   showToast({ icon: "cloud-offline", message: i18n.t(`offline.toast.${writeType}`) });
   return false;
@@ -18,6 +19,7 @@ export function formatErrorMessage(error: unknown): string {
   if (hasErrorCode(error, "rate_limited")) return i18n.t("errors.rateLimited");
   if (hasErrorCode(error, "invalid_code")) return i18n.t("errors.invalidCode");
   if (hasErrorCode(error, "invalid_passkey")) return i18n.t("errors.invalidPasskey");
+  if (error instanceof PasskeyError) return i18n.t("errors.passkeyUnavailable");
   return i18n.t("errors.generic");
 }
 

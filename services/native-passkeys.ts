@@ -1,18 +1,18 @@
 import { create, get, isSupported } from "react-native-passkeys";
-import type { Passkeys } from "./passkeys";
+import { PasskeyError, type Passkeys } from "./passkeys";
 
 /** react-native-passkeys marks a dismissed dialog by `message` on Android, and by `code` on iOS. */
 function isCancellation(error: Error & { code?: string }): boolean {
   return error.message === "UserCancelled" || error.code === "ERR_USER_CANCELLED";
 }
 
-function ignoreCancellation(error: unknown): null {
+function handleRejection(error: unknown): null {
   if (error instanceof Error && isCancellation(error)) return null;
-  throw error;
+  throw new PasskeyError(`passkey request failed: ${String(error)}`);
 }
 
 export const nativePasskeys: Passkeys = {
   isSupported,
-  createCredential: (options) => create(options).catch(ignoreCancellation),
-  getCredential: (options) => get(options).catch(ignoreCancellation),
+  createCredential: (options) => create(options).catch(handleRejection),
+  getCredential: (options) => get(options).catch(handleRejection),
 };

@@ -11,6 +11,8 @@ function parseStartSec(text: string): number {
 export function createLinking(apiUrl: string): LinkingOptions<StackParamList> {
   return {
     prefixes: [`${app.scheme}://`, `${apiUrl}/share/`],
+    // Without an action, a link replaces the stack, so it never opens above a modal.
+    getActionFromState: () => undefined,
     config: {
       initialRouteName: "Tabs",
       screens: {

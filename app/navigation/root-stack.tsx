@@ -58,8 +58,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="LoveScore" component={LoveScoreSheet} />
         <Stack.Screen name="ReportMention" component={ReportMentionSheet} />
         <Stack.Screen name="PushPrompt" component={PushPromptSheet} />
-        <Stack.Screen name="RemovePasskey" component={RemovePasskeySheet} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountSheet} />
+        {isSignedIn && <Stack.Screen name="RemovePasskey" component={RemovePasskeySheet} />}
+        {isSignedIn && <Stack.Screen name="DeleteAccount" component={DeleteAccountSheet} />}
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -6,12 +6,14 @@ import { ActionHeading } from "@/components/sign-in/action-heading";
 import { ModalScreen } from "@/components/ui/modal-screen";
 import { useUser } from "@/hooks/account/use-user";
 import { useUserId } from "@/hooks/account/use-user-id";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { useResumeOnClose } from "@/hooks/use-resume-on-close";
 import type { ScreenProps } from "@/lib/navigation";
 import { showToast } from "@/lib/stores/toast";
 
-export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">): ReactElement {
+export function PaywallScreen({ route }: ScreenProps<"Paywall">): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { action } = route.params;
   const userId = useUserId();
   const isPro = useUser().data?.tier === "pro";
@@ -22,8 +24,8 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">): Re
   useEffect(() => {
     if (!isPro) return;
     showToast({ icon: "sparkles", message: t("pro.outcomes.granted") });
-    navigation.goBack();
-  }, [isPro, navigation, t]);
+    closeScreen();
+  }, [isPro, closeScreen, t]);
 
   return (
     <ModalScreen>

@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { useRequestPushPermission } from "@/hooks/push/use-push-permission";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import type { ScreenProps } from "@/lib/navigation";
 
-export function PushPromptSheet({ route, navigation }: ScreenProps<"PushPrompt">): ReactElement {
+export function PushPromptSheet({ route }: ScreenProps<"PushPrompt">): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const requestPermission = useRequestPushPermission();
-  const closeSheet = (): void => navigation.goBack();
   return (
     <Sheet
       title={t("alerts.promptTitle")}
@@ -18,9 +19,9 @@ export function PushPromptSheet({ route, navigation }: ScreenProps<"PushPrompt">
         icon="notifications"
         title={t("alerts.enable")}
         isLoading={requestPermission.isPending}
-        onPress={() => requestPermission.mutate(undefined, { onSettled: closeSheet })}
+        onPress={() => requestPermission.mutate(undefined, { onSettled: closeScreen })}
       />
-      <Button variant="plain" size="medium" title={t("common.notNow")} onPress={closeSheet} />
+      <Button variant="plain" size="medium" title={t("common.notNow")} onPress={closeScreen} />
     </Sheet>
   );
 }

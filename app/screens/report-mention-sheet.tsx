@@ -7,6 +7,7 @@ import { ActionRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Spinner } from "@/components/ui/spinner";
 import { useReportMention } from "@/hooks/catalog/use-report-mention";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import type { ReportReason } from "@/lib/api/generated";
 import type { ScreenProps } from "@/lib/navigation";
 
@@ -16,15 +17,13 @@ const REASON_OPTIONS: { reason: ReportReason; icon: IconName }[] = [
   { reason: "sponsorship_not_shown", icon: "megaphone-outline" },
 ];
 
-export function ReportMentionSheet({
-  route,
-  navigation,
-}: ScreenProps<"ReportMention">): ReactElement {
+export function ReportMentionSheet({ route }: ScreenProps<"ReportMention">): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const report = useReportMention(route.params.mentionId);
 
   function sendReport(reason: ReportReason): void {
-    if (!report.isPending) report.mutate(reason, { onSuccess: () => navigation.goBack() });
+    if (!report.isPending) report.mutate(reason, { onSuccess: closeScreen });
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountActions } from "@/components/settings/account-actions";
 import { AccountSettings } from "@/components/settings/account-settings";
 import { GuestSettings } from "@/components/settings/guest-settings";
 import { TabHeader } from "@/components/ui/headers";
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
             {(user) => <AccountSettings user={user} />}
           </QueryView>
         )}
+        {!isGuest && <AccountActions />}
       </ScrollContent>
     </Screen>
   );

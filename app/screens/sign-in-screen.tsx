@@ -10,13 +10,15 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ModalScreen } from "@/components/ui/modal-screen";
 import { useUserId } from "@/hooks/account/use-user-id";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { useResumeOnClose } from "@/hooks/use-resume-on-close";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { SignInResult } from "@/lib/api/generated";
 import type { ScreenProps } from "@/lib/navigation";
 
-export function SignInScreen({ route, navigation }: ScreenProps<"SignIn">): ReactElement {
+export function SignInScreen({ route }: ScreenProps<"SignIn">): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { action, hasSessionExpired } = route.params;
   const arePasskeysSupported = useRuntime().passkeys.isSupported();
   const isSignedIn = useUserId() !== undefined;
@@ -29,8 +31,8 @@ export function SignInScreen({ route, navigation }: ScreenProps<"SignIn">): Reac
 
   // Closing from an effect ensures a render as the signed-in user, whom the resumed action needs.
   useEffect(() => {
-    if (step === "done") navigation.goBack();
-  }, [step, navigation]);
+    if (step === "done") closeScreen();
+  }, [step, closeScreen]);
 
   function handleCodeSent(recipient: string): void {
     setEmail(recipient);

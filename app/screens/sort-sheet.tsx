@@ -6,9 +6,9 @@ import { ListRow } from "@/components/ui/list-row";
 import { RadioMark } from "@/components/ui/radio-mark";
 import { Sheet } from "@/components/ui/sheet";
 import { Touchable } from "@/components/ui/touchable";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import type { ProductSort } from "@/lib/api/generated";
 import { playSelectionHaptic } from "@/lib/haptics";
-import type { ScreenProps } from "@/lib/navigation";
 import { useTrendingFilterStore } from "@/lib/stores/trending-filter";
 
 const SORT_OPTIONS: { sort: ProductSort; icon: IconName }[] = [
@@ -17,14 +17,15 @@ const SORT_OPTIONS: { sort: ProductSort; icon: IconName }[] = [
   { sort: "price_drop", icon: "trending-down" },
 ];
 
-export function SortSheet({ navigation }: ScreenProps<"Sort">): ReactElement {
+export function SortSheet(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const selectedSort = useTrendingFilterStore((filter) => filter.sort);
 
   function selectSort(sort: ProductSort): void {
     playSelectionHaptic();
     useTrendingFilterStore.setState({ sort });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -5,7 +5,7 @@ import { ProductGridSkeleton } from "@/components/product/product-card";
 import { Avatar } from "@/components/ui/avatar";
 import { SectionHeader } from "@/components/ui/headers";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
-import { Stat, StatRow } from "@/components/ui/stats";
+import { Statistic, StatisticRow } from "@/components/ui/statistics";
 import { Text } from "@/components/ui/text";
 import { YouTubeMark } from "@/components/video/youtube-mark";
 import type { CreatorDetail } from "@/lib/api/generated";
@@ -35,19 +35,19 @@ export function CreatorProfile({ creator }: { creator: CreatorDetail }): ReactEl
           )}
         </View>
       </View>
-      <StatRow>
-        <Stat
+      <StatisticRow>
+        <Statistic
           value={
             subscriberCount === null ? t("creator.hidden") : formatCompactCount(subscriberCount)
           }
           label={t("creator.subscribers")}
         />
-        <Stat
+        <Statistic
           value={formatCompactCount(mentionCount)}
           label={t("creator.mentions", { count: mentionCount })}
         />
-        <Stat value={formatOrganicPercent(creator)} label={t("mention.organic")} />
-      </StatRow>
+        <Statistic value={formatOrganicPercent(creator)} label={t("mention.organic")} />
+      </StatisticRow>
       <FollowButton creator={creator} />
       {creator.products.length > 0 && (
         <SectionHeader title={t("creator.picksTitle")}>

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { TopGradient } from "@/components/ui/top-gradient";
 import { useShareProduct } from "@/hooks/catalog/use-share-product";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import type { ProductPreview } from "@/lib/api/generated";
 
 const BAR_HEIGHT = 56;
@@ -26,7 +26,7 @@ export function ProductHeader({
   galleryHeight,
 }: ProductHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
   const shareProduct = useShareProduct();
 
@@ -59,7 +59,7 @@ export function ProductHeader({
         <IconButton
           icon="chevron-back"
           label={t("common.back")}
-          onPress={() => navigation.goBack()}
+          onPress={closeScreen}
           className="bg-background"
         />
         <IconButton

@@ -1,5 +1,6 @@
 import type { ImageLoadEventData } from "expo-image";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { create } from "zustand";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { RemoteImage } from "@/components/ui/remote-image";
 import type { Category, ProductPreview } from "@/lib/api/generated";
@@ -15,6 +16,9 @@ const CATEGORY_ICONS: Record<Category, IconName> = {
 /** A 4:5 studio photo has enough backdrop around the product to be cropped to a square. */
 const STUDIO_ASPECT_RATIO = 4 / 5;
 const ASPECT_RATIO_TOLERANCE = 0.02;
+
+/** Shared by all instances, so that a photo seen before has its layout from the first frame. */
+const useUncroppedUrls = create(() => new Set<string | undefined>());
 
 interface ProductImageProps {
   product: ProductPreview;
@@ -33,13 +37,12 @@ export function ProductImage({
   uncroppedClassName = "p-1.5",
 }: ProductImageProps): ReactElement {
   const url = product.imageUrls[imageIndex];
-  // Holds the URL instead of a flag, because lists reuse this component for other products.
-  const [uncroppedUrl, setUncroppedUrl] = useState<string | null>(null);
-  const isUncropped = uncroppedUrl === url;
+  const isUncropped = useUncroppedUrls((urls) => urls.has(url));
 
   function handleLoad({ source }: ImageLoadEventData): void {
     const deviation = Math.abs(source.width / source.height - STUDIO_ASPECT_RATIO);
-    if (url && deviation > ASPECT_RATIO_TOLERANCE) setUncroppedUrl(url);
+    if (isUncropped || deviation <= ASPECT_RATIO_TOLERANCE) return;
+    useUncroppedUrls.setState((urls) => new Set(urls).add(url), true);
   }
 
   return (

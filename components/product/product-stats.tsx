@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { Stat, StatRow } from "@/components/ui/stats";
+import { Statistic, StatisticRow } from "@/components/ui/statistics";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ProductDetail } from "@/lib/api/generated";
@@ -21,7 +21,7 @@ export function ProductStats({ product }: { product: ProductDetail }): ReactElem
   });
 
   return (
-    <StatRow>
+    <StatisticRow>
       <Touchable
         label={joinLabel(t("score.title"), t("score.period"), score)}
         onPress={() => rootNavigation.navigate("LoveScore", { productId: product.id })}
@@ -38,12 +38,12 @@ export function ProductStats({ product }: { product: ProductDetail }): ReactElem
           {t("score.period")}
         </Text>
       </Touchable>
-      <Stat
+      <Statistic
         value={formatCompactCount(creatorCount)}
         label={t("product.creators", { count: creatorCount })}
         period={t("product.allTime")}
       />
-      <Stat value={organicShare} label={t("mention.organic")} period={t("product.allTime")} />
-    </StatRow>
+      <Statistic value={organicShare} label={t("mention.organic")} period={t("product.allTime")} />
+    </StatisticRow>
   );
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DividedCard } from "@/components/ui/card";
-import { ActionRow, LinkRow, ListGroup } from "@/components/ui/list-row";
-import { useSignOut } from "@/hooks/account/use-sign-out";
+import { LinkRow, ListGroup } from "@/components/ui/list-row";
 import { useManageSubscription } from "@/hooks/billing/use-manage-subscription";
 import { usePerformAction } from "@/hooks/use-perform-action";
 import type { User } from "@/lib/api/generated";
@@ -15,7 +13,6 @@ export function AccountSettings({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const performAction = usePerformAction();
   const manageSubscription = useManageSubscription();
-  const signOut = useSignOut();
 
   return (
     <>
@@ -59,15 +56,6 @@ export function AccountSettings({ user }: { user: User }): ReactElement {
           onPress={() => rootNavigation.navigate("About")}
         />
       </ListGroup>
-      <DividedCard>
-        <ActionRow icon="log-out-outline" title={t("settings.signOut")} onPress={signOut} />
-        <ActionRow
-          isDestructive
-          icon="trash-outline"
-          title={t("deleteAccount.row")}
-          onPress={() => rootNavigation.navigate("DeleteAccount")}
-        />
-      </DividedCard>
     </>
   );
 }

@@ -39,7 +39,6 @@ export function CodeInput({ code, isInvalid, onChangeCode }: CodeInputProps): Re
         value={code}
         onChangeText={(text) => onChangeCode(readCodeInput(text, code))}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         // iOS delivers no touches, and so no paste menu, below an opacity of 0.01.

@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { UseMutationResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { Button } from "./button";
 import { RequestError } from "./error-message";
 import { Sheet } from "./sheet";
@@ -22,8 +22,7 @@ export function ConfirmSheet({
   ...props
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const closeSheet = (): void => navigation.goBack();
+  const closeScreen = useCloseScreen();
 
   return (
     <Sheet {...props}>
@@ -33,9 +32,9 @@ export function ConfirmSheet({
         variant="danger"
         title={confirmTitle}
         isLoading={mutation.isPending}
-        onPress={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
+        onPress={() => mutation.mutate(undefined, { onSuccess: closeScreen })}
       />
-      <Button variant="outline" title={t("common.cancel")} onPress={closeSheet} />
+      <Button variant="outline" title={t("common.cancel")} onPress={closeScreen} />
     </Sheet>
   );
 }

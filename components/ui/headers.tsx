@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -24,14 +24,10 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
 
 export function StackHeader({ title }: { title?: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <View className="min-h-12 flex-row items-center pl-2 pr-[52px]">
-      <IconButton
-        icon="chevron-back"
-        label={t("common.back")}
-        onPress={() => navigation.goBack()}
-      />
+      <IconButton icon="chevron-back" label={t("common.back")} onPress={closeScreen} />
       {title !== undefined && (
         <Text role="heading" variant="largeStrong" numberOfLines={1} className="flex-1 text-center">
           {title}

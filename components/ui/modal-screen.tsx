@@ -1,9 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { IconButton } from "./icon-button";
 import { Screen } from "./screen";
 
@@ -12,14 +12,14 @@ const KEYBOARD_OFFSET = 130;
 
 export function ModalScreen({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const bottomInset = useBottomInset();
   return (
     <Screen hasGradient>
       <IconButton
         icon="close"
         label={t("common.close")}
-        onPress={() => navigation.goBack()}
+        onPress={closeScreen}
         className="absolute right-3 top-3 z-10 border border-border bg-surface"
       />
       <KeyboardAwareScrollView

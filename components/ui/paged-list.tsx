@@ -32,15 +32,18 @@ export function PagedList<Item>({
   const bottomInset = useBottomInset();
   useScrollToTop(listRef);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Waits for a refresh in progress, which fetching a page would cancel.
+    if (query.fetchStatus !== "idle") await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
     <FlashList
       ref={listRef}
       refreshControl={<RefreshControl {...refreshControlProps} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1.5}
       // A refresh that adds items at the top should show them.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -49,7 +52,7 @@ export function PagedList<Item>({
         <View className="items-center pb-6 pt-2">
           {query.isFetchingNextPage && <Spinner />}
           {query.isFetchNextPageError && !query.isFetching && (
-            <TextButton title={t("errors.loadMoreFailed")} onPress={loadNextPage} />
+            <TextButton title={t("errors.loadMoreFailed")} onPress={() => void loadNextPage()} />
           )}
           {!query.hasNextPage && footer}
         </View>

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { mergeClassNames } from "@/lib/class-names";
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET_X = 20;
 
 /** Shows the state of a row that is a switch as a whole, which makes a larger touch target. */
 export function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET_X : 0, { duration: 150 }) }],
   }));
   return (
     <View

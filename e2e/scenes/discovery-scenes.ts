@@ -39,7 +39,7 @@ export const discoveryScenes = [
     await openProduct(fixtures, "Mirror Hair Oil");
     await scrollToHeading(fixtures, "Who mentioned it");
   }),
-  createScene("product-offers", "Price may be outdated", async (fixtures) => {
+  createScene("product-offers", "price may be outdated", async (fixtures) => {
     await seedLogin(fixtures, "pro");
     await openProduct(fixtures);
     await scrollToHeading(fixtures, "Where to buy");

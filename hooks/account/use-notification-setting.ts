@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { NotificationSettings, User } from "@/lib/api/generated";
 import { readResponse } from "@/lib/api/read-response";
 import { queryKeys } from "@/lib/query/keys";
-import { ensureOnline, showErrorToast } from "@/lib/write-feedback";
+import { checkOnlineOrShowToast, showErrorToast } from "@/lib/write-feedback";
 import { useRuntime } from "../use-runtime";
 
 /** Returns one notification setting and its setter. A change shows at once, and reverts on failure. */
@@ -20,7 +20,7 @@ export function useNotificationSetting(
   });
 
   function setIsEnabled(isEnabled: boolean): void {
-    if (ensureOnline("change")) mutate(isEnabled);
+    if (checkOnlineOrShowToast("change")) mutate(isEnabled);
   }
 
   return [isPending ? variables : user[setting], setIsEnabled];

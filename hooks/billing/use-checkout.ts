@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { hasErrorCode } from "@/lib/api/errors";
-import { ensureOnline } from "@/lib/write-feedback";
+import { checkOnlineOrShowToast } from "@/lib/write-feedback";
 import type { PlanId, Purchase } from "@/services/billing";
 import { useRuntime } from "../use-runtime";
 import { useGrantPurchase } from "./use-grant-purchase";
@@ -61,7 +61,7 @@ export function useCheckout(): Checkout {
 
   return {
     startCheckout: (request) => {
-      if (!isPending && ensureOnline("upgrade")) mutate(request);
+      if (!isPending && checkOnlineOrShowToast("upgrade")) mutate(request);
     },
     pendingType: isPending ? variables.type : undefined,
     outcome: data,

@@ -21,7 +21,8 @@ export function usePurchaseSync(): void {
     queryKey: queryKeys.purchaseSync(userId),
     queryFn: async () => {
       const purchases = await billing.getUnfinishedPurchases();
-      return Promise.all(purchases.map((purchase) => grantPurchase(purchase)));
+      // A store outage replies `service_unavailable`, which as a query error means "offline".
+      return Promise.allSettled(purchases.map((purchase) => grantPurchase(purchase)));
     },
     enabled: userId !== undefined,
     staleTime: 0,

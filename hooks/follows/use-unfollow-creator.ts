@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { Creator } from "@/lib/api/generated";
 import { readResponse } from "@/lib/api/read-response";
-import { ensureOnline, showErrorToast } from "@/lib/write-feedback";
+import { checkOnlineOrShowToast, showErrorToast } from "@/lib/write-feedback";
 import { useRuntime } from "../use-runtime";
 import { useOptimisticFollows } from "./use-follows";
 
@@ -20,6 +20,6 @@ export function useUnfollowCreator(): (creator: Creator) => void {
   });
 
   return (creator) => {
-    if (ensureOnline("change")) mutate(creator);
+    if (checkOnlineOrShowToast("change")) mutate(creator);
   };
 }

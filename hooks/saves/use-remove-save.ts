@@ -5,7 +5,7 @@ import { readResponse } from "@/lib/api/read-response";
 import { playImpactHaptic } from "@/lib/haptics";
 import { i18n } from "@/lib/i18n";
 import { showToast } from "@/lib/stores/toast";
-import { ensureOnline, showErrorToast } from "@/lib/write-feedback";
+import { checkOnlineOrShowToast, showErrorToast } from "@/lib/write-feedback";
 import { useRuntime } from "../use-runtime";
 import { useOptimisticSaves } from "./use-saves";
 
@@ -45,7 +45,7 @@ export function useRemoveSave(): (save: Save) => void {
   });
 
   return (save) => {
-    if (!ensureOnline("change")) return;
+    if (!checkOnlineOrShowToast("change")) return;
     playImpactHaptic();
     mutate(save);
     showToast({

@@ -1,8 +1,9 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState } from "react-native";
 import type { ApiClient } from "../api/client";
 import { readResponse } from "../api/read-response";
+import { i18n } from "../i18n";
 import { selectIsOffline, setServerReachable, useConnectionStore } from "../stores/connection";
 
 const HEALTH_CHECK_INTERVAL_MS = 4000;
@@ -23,7 +24,11 @@ export function startConnectionMonitor(api: ApiClient): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const unsubscribeFromStore = useConnectionStore.subscribe((state) => {
-    onlineManager.setOnline(!selectIsOffline(state));
+    const isOffline = selectIsOffline(state);
+    if (isOffline && onlineManager.isOnline()) {
+      AccessibilityInfo.announceForAccessibility(i18n.t("offline.banner"));
+    }
+    onlineManager.setOnline(!isOffline);
   });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
     useConnectionStore.setState({ hasNetwork: isConnected !== false });

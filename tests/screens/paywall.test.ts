@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { createProUser, createPurchase, createUser, createVideo } from "../support/factories";
 import { replyWithError, stallReply } from "../support/fake-api";
 import { advanceTime, pressControl, renderApp, setNetworkConnected } from "../support/render-app";
@@ -144,4 +145,24 @@ it("sends an unfinished purchase again at launch", async () => {
   await renderApp({ user: createUser(), billing, replies: { [GRANT_ROUTE]: createProUser() } });
 
   expect(purchase.finish).toHaveBeenCalledTimes(1);
+});
+
+it("stays online when the store is down for an unfinished purchase", async () => {
+  const billing = { getUnfinishedPurchases: async () => [createPurchase()] };
+  const replies = { [GRANT_ROUTE]: replyWithError(503, "service_unavailable") };
+
+  await renderApp({ user: createUser(), billing, replies });
+
+  expect(screen.queryByText("Offline")).toBeNull();
+});
+
+it("closes when a link opens another screen", async () => {
+  await openPaywall();
+  const [, openUrl] = Linking.addEventListener.mock.lastCall;
+
+  act(() => openUrl({ url: "https://api.dewly.example/share/products/unknown" }));
+  await advanceTime();
+  await pressControl("Back");
+
+  expect(screen.getByRole("heading", { name: "Trending" })).toBeVisible();
 });

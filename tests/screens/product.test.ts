@@ -45,7 +45,7 @@ it("shows the affiliate note beside the outdated note", async () => {
   });
 
   expect(screen.getByText("Affiliate link")).toBeVisible();
-  expect(screen.getByText("Price may be outdated")).toBeVisible();
+  expect(screen.getByText("price may be outdated")).toBeVisible();
 });
 
 it("opens the score's arithmetic", async () => {

@@ -76,6 +76,19 @@ it("signs out after deletion", async () => {
   expect(screen.getByText("You’re browsing as a guest")).toBeVisible();
 });
 
+it("closes the deletion sheet when the session expires", async () => {
+  const refuseRequest = replyWithError(401, "unauthorized");
+  await renderSettings({
+    replies: { "DELETE /me": refuseRequest, "POST /auth/refresh": refuseRequest },
+  });
+  await pressControl("Delete account");
+
+  await pressControl("Delete my account");
+
+  expect(screen.getByText("Sign in again")).toBeVisible();
+  expect(screen.queryByText("Delete my account", { includeHiddenElements: true })).toBeNull();
+});
+
 it("lists passkeys", async () => {
   const passkey = {
     id: "passkey-1",

@@ -4,30 +4,30 @@ import { mergeClassNames } from "@/lib/class-names";
 import { Card } from "./card";
 import { Text } from "./text";
 
-export function StatRow({ children }: { children: ReactNode }): ReactElement {
+export function StatisticRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card className="flex-row py-3">
-      {Children.map(children, (stat, index) => (
+      {Children.map(children, (statistic, index) => (
         <View
           className={mergeClassNames(
             "flex-1 justify-center px-1",
             index > 0 && "border-l border-border",
           )}
         >
-          {stat}
+          {statistic}
         </View>
       ))}
     </Card>
   );
 }
 
-interface StatProps {
+interface StatisticProps {
   value: string;
   label: string;
   period?: string;
 }
 
-export function Stat({ value, label, period }: StatProps): ReactElement {
+export function Statistic({ value, label, period }: StatisticProps): ReactElement {
   return (
     <View accessible className="items-center">
       <Text variant="heading" className="text-center">
