@@ -79,4 +79,5 @@ module.exports = defineConfig(
     },
   },
   prettierConfig,
+  { rules: { curly: ["error", "multi-line"] } },
 );

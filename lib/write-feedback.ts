@@ -14,8 +14,9 @@ export function checkOnlineOrShowToast(writeType: WriteType): boolean {
 }
 
 export function formatErrorMessage(error: unknown): string {
-  if (hasErrorCode(error, "unreachable", "service_unavailable"))
+  if (hasErrorCode(error, "unreachable", "service_unavailable")) {
     return i18n.t("errors.unreachable");
+  }
   if (hasErrorCode(error, "rate_limited")) return i18n.t("errors.rateLimited");
   if (hasErrorCode(error, "invalid_code")) return i18n.t("errors.invalidCode");
   if (hasErrorCode(error, "invalid_passkey")) return i18n.t("errors.invalidPasskey");

@@ -25,6 +25,7 @@ export default defineConfig(
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_" }],
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-nested-ternary": "error",
     },

@@ -16,8 +16,9 @@ const TERM_ICONS = {
 
 export function ScoreBreakdown({ product }: { product: ProductDetail }): ReactElement {
   const { t } = useTranslation();
-  if (!product.scoreBreakdown)
+  if (!product.scoreBreakdown) {
     return <Notice icon="time-outline" message={t("score.noneExplained")} />;
+  }
 
   const { terms, recencyFactor } = product.scoreBreakdown;
   return (

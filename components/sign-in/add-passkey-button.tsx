@@ -10,12 +10,13 @@ export function AddPasskeyButton({ onAdded }: { onAdded?: () => void }): ReactEl
   const { t } = useTranslation();
   const { passkeys } = useRuntime();
   const addPasskey = useAddPasskey();
-  if (!passkeys.isSupported())
+  if (!passkeys.isSupported()) {
     return (
       <Text variant="small" className="text-center">
         {t("passkeys.unsupported")}
       </Text>
     );
+  }
 
   return (
     <>

@@ -24,8 +24,9 @@ export function EmbeddedPlayer({
   const [firstRequest] = useState(request);
 
   useEffect(() => {
-    if (request !== firstRequest)
+    if (request !== firstRequest) {
       viewRef.current?.injectJavaScript(createSeekScript(request.startSec));
+    }
   }, [request, firstRequest]);
 
   useEffect(() => {

@@ -29,12 +29,15 @@ export function formatDay(day: string): string {
 export function formatRelativeTime(time: string | number): string {
   const ageMs = Date.now() - new Date(time).getTime();
   if (ageMs < MS_PER_MINUTE) return i18n.t("time.justNow");
-  if (ageMs < MS_PER_HOUR)
+  if (ageMs < MS_PER_HOUR) {
     return i18n.t("time.minutesAgo", { count: Math.floor(ageMs / MS_PER_MINUTE) });
-  if (ageMs < MS_PER_DAY)
+  }
+  if (ageMs < MS_PER_DAY) {
     return i18n.t("time.hoursAgo", { count: Math.floor(ageMs / MS_PER_HOUR) });
-  if (ageMs < MAX_RELATIVE_AGE_MS)
+  }
+  if (ageMs < MAX_RELATIVE_AGE_MS) {
     return i18n.t("time.daysAgo", { count: Math.floor(ageMs / MS_PER_DAY) });
+  }
   return formatDate(time);
 }
 

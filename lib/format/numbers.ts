@@ -19,10 +19,12 @@ export function formatNumber(value: number): string {
 /** "862K" or "1.24M". Hermes on iOS ignores `notation: "compact"`. */
 export function formatCompactCount(count: number): string {
   const rounded = Number(count.toPrecision(3));
-  if (rounded >= 1e6)
+  if (rounded >= 1e6) {
     return i18n.t("counts.millions", { value: threeDigitFormat.format(rounded / 1e6) });
-  if (rounded >= 1e3)
+  }
+  if (rounded >= 1e3) {
     return i18n.t("counts.thousands", { value: threeDigitFormat.format(rounded / 1e3) });
+  }
   return String(count);
 }
 

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { Database } from "../db/client.js";
+import { acquireLock } from "../db/locks.js";
 import { refreshSearchIndex } from "../search/search-index.js";
 import { refreshStats } from "./refresh-stats.js";
 
@@ -9,7 +10,7 @@ import { refreshStats } from "./refresh-stats.js";
  */
 export async function refreshCatalog(db: Database, now: Date): Promise<void> {
   await db.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('refresh_catalog'))`);
+    await acquireLock(transaction, "refresh_catalog");
     // Aggregating a million mentions spills to disk with the default of 4 MB.
     await transaction.execute(sql`set local work_mem = '128MB'`);
     await refreshStats(transaction, now);

@@ -2,7 +2,7 @@ import { getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { getTableConfig, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 import type { Queryable } from "../db/client.js";
-import { toBatchRelation } from "../products/bulk-rows.js";
+import { toBatchRelation } from "../db/bulk-rows.js";
 
 function listColumns(columns: PgColumn[], qualifier = ""): SQL {
   const identifiers = columns.map(({ name }) => sql.identifier(toSnakeCase(name)));

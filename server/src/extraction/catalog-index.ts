@@ -27,8 +27,9 @@ function indexNamePrefixes(products: IndexedProduct[]): NamePrefixIndex {
     if (!first || !second) continue;
     const brandsBySecondStem = namePrefixes.get(first.stem) ?? new Map<string, string[]>();
     namePrefixes.set(first.stem, brandsBySecondStem);
-    if (!brandsBySecondStem.get(second.stem)?.includes(brand))
+    if (!brandsBySecondStem.get(second.stem)?.includes(brand)) {
       appendToGroup(brandsBySecondStem, second.stem, brand);
+    }
   }
   return namePrefixes;
 }

@@ -55,8 +55,9 @@ function appendSentences({ passage, context }: Remark, quote: Span): number {
 /** Ends unpunctuated speech before the last clause that would not fit. */
 function findClauseEnd({ passage, context, end: productEnd }: Remark, start: number): number {
   let end = context.end;
-  while (end > productEnd && getSpanText(passage, { start, end }).length > PREFERRED_QUOTE_LENGTH)
+  while (end > productEnd && getSpanText(passage, { start, end }).length > PREFERRED_QUOTE_LENGTH) {
     end -= 1;
+  }
   const opinion = { start: productEnd, end };
   const lastClauseStart = listClauseStarts(passage, opinion).at(-1);
   const isOnlyClause = lastClauseStart === productEnd && end < context.end;

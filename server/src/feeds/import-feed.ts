@@ -1,6 +1,6 @@
 import type { Context } from "../context.js";
 import { acquireLock } from "../db/locks.js";
-import { preferIndexScans } from "../products/bulk-rows.js";
+import { preferIndexScans } from "../db/bulk-rows.js";
 import { lockCatalog } from "../products/catalog-lock.js";
 import { parseFeedSettings, type FeedSettings } from "./feed-settings.js";
 import type { ImportJob } from "./import-job.js";

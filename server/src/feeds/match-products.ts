@@ -4,7 +4,7 @@ import type { Category } from "../categories.js";
 import { productKeys } from "../db/schema/offers.js";
 import { products } from "../db/schema/products.js";
 import { assignBrandIds } from "../products/brands.js";
-import { insertRows, isAnyOf } from "../products/bulk-rows.js";
+import { insertRows, isAnyOf } from "../db/bulk-rows.js";
 import { getGtinKey, getItemGroupKey, getNameKey } from "../products/product-keys.js";
 import { findCommonName } from "./display-name.js";
 import type { ImportJob } from "./import-job.js";

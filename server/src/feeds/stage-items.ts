@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { insertRows } from "../products/bulk-rows.js";
+import { insertRows } from "../db/bulk-rows.js";
 import { RowError, type FeedRow } from "./feed-row.js";
 import type { ImportJob } from "./import-job.js";
 import { addSkippedRow } from "./import-summary.js";

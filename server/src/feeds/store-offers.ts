@@ -4,7 +4,7 @@ import { offers, priceHolds } from "../db/schema/offers.js";
 import { choosePriceBasis } from "../prices/choose-basis.js";
 import { isHoldActive, planOffers, type Variant } from "../prices/plan-offers.js";
 import { loadProductOffers, storeProductPrices } from "../prices/product-prices.js";
-import { insertRows, isAnyOf } from "../products/bulk-rows.js";
+import { insertRows, isAnyOf } from "../db/bulk-rows.js";
 import type { ImportJob } from "./import-job.js";
 
 /** Replaces the retailer's offers of each product. A product without variants loses them. */

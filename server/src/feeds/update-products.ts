@@ -2,7 +2,7 @@ import { and, eq, ne, notExists, or, sql, type SQL } from "drizzle-orm";
 import { offers, priceHolds } from "../db/schema/offers.js";
 import { products } from "../db/schema/products.js";
 import type { Variant } from "../prices/plan-offers.js";
-import { toBatchRelation } from "../products/bulk-rows.js";
+import { toBatchRelation } from "../db/bulk-rows.js";
 import { findShade } from "./display-name.js";
 import type { ImportJob } from "./import-job.js";
 import type { FeedItem } from "./parse-item.js";

@@ -2,7 +2,7 @@ import { and, gt, isNull, or } from "drizzle-orm";
 import type { DailyPrice } from "../catalog/schemas.js";
 import type { Queryable } from "../db/client.js";
 import { pricePoints } from "../db/schema/offers.js";
-import { isAnyOf } from "../products/bulk-rows.js";
+import { isAnyOf } from "../db/bulk-rows.js";
 import { computeDailyPrices, getWindowStart } from "./daily-prices.js";
 
 const HISTORY_DAY_COUNT = 90;

@@ -5,7 +5,7 @@ import { v7 as createUuid } from "uuid";
 import type { Queryable } from "../db/client.js";
 import { offers, pricePoints } from "../db/schema/offers.js";
 import { products } from "../db/schema/products.js";
-import { insertRows, isAnyOf, preferIndexScans, toBatchRelation } from "../products/bulk-rows.js";
+import { insertRows, isAnyOf, preferIndexScans, toBatchRelation } from "../db/bulk-rows.js";
 import { lockCatalog } from "../products/catalog-lock.js";
 import { subtractMilliseconds } from "../time.js";
 import { computePriceDropPercent, getWindowStart, PRICE_DROP_DAY_COUNT } from "./daily-prices.js";

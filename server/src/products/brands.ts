@@ -2,7 +2,7 @@ import { uniqBy } from "es-toolkit";
 import { v7 as createUuid } from "uuid";
 import type { Queryable } from "../db/client.js";
 import { brandAliases, brands } from "../db/schema/products.js";
-import { insertRows, isAnyOf } from "./bulk-rows.js";
+import { insertRows, isAnyOf } from "../db/bulk-rows.js";
 import { normalizeName } from "./normalize-name.js";
 
 /**

@@ -5,7 +5,7 @@ import { offers, pricePoints } from "../db/schema/offers.js";
 import { compareByStockAndPrice } from "../prices/lowest-price.js";
 import { getOfferKey, hasSameBasis, type PriceBasis } from "../prices/price-basis.js";
 import { storeProductPrices, type PricedProduct } from "../prices/product-prices.js";
-import { insertRows } from "./bulk-rows.js";
+import { insertRows } from "../db/bulk-rows.js";
 
 /** The source supplies the currency and the reference size that the target lacks. */
 function mergePriceBases(source: PriceBasis, target: PriceBasis): PriceBasis {

@@ -1,4 +1,4 @@
-import { foldText } from "../text.js";
+import { foldText, spellConjunctions } from "../text.js";
 
 /** Bounds the cost of a search. Further words would rarely narrow its result. */
 const MAX_QUERY_WORD_COUNT = 8;
@@ -14,9 +14,6 @@ const PUNCTUATION_PATTERN = /[^a-z\d\s]/g;
 
 /** Spaces, punctuation and symbols between words, e.g. " & " in "fenn & tarrow". */
 const SEPARATOR_PATTERN = /[^a-z\d]+/;
-
-/** A symbol that is read as "and", e.g. in "fenn & tarrow" and "lip + cheek". */
-const CONJUNCTION_PATTERN = /&| \+ /g;
 
 /** Folds `text` to letters, digits and single spaces: "L’Oréal SPF50+" gives "loreal spf50". */
 export function normalizeText(text: string): string {
@@ -41,7 +38,7 @@ export function listTerms(text: string): string[] {
   const foldedText = foldText(text);
   return [
     ...splitWords(normalizeText(text)),
-    ...splitWords(foldedText.replace(CONJUNCTION_PATTERN, " and ")),
+    ...splitWords(spellConjunctions(foldedText)),
     ...splitWords(foldedText.replace(PUNCTUATION_PATTERN, "")),
   ];
 }

@@ -26,7 +26,7 @@ export function extractFrom(fields, index = defaultIndex) {
   return extractMentions(index, video);
 }
 
-export function listVisibleMentions(fields, index = defaultIndex) {
+function listVisibleMentions(fields, index = defaultIndex) {
   return extractFrom(fields, index).mentions.filter((mention) => mention.confidence >= 0.7);
 }
 

@@ -159,8 +159,9 @@ export function alignNames(index: CatalogIndex, anchor: Anchor): Alignment[] {
     const stems = new Set(knownTokens.flatMap((known) => known.stems));
     for (const product of findCandidateProducts(vocabulary, stems)) {
       const sharedTerms = product.terms.filter((term) => stems.has(term.stem));
-      if (isSpecific(anchor, product, sharedTerms))
+      if (isSpecific(anchor, product, sharedTerms)) {
         alignments.push(...alignProduct(anchor, product, knownTokens));
+      }
     }
   }
   return alignments;

@@ -121,9 +121,10 @@ function anchorNamePrefixes(
     if (!brands || brandEnds.has(start)) return;
     const namedBrands = brands.filter((brand) => videoBrands.has(brand));
     if (namedBrands.length > MAX_FEATURED_BRAND_COUNT) return;
-    if (namedBrands.length > 0)
+    if (namedBrands.length > 0) {
       anchors.push(createEmptyAnchor(passage, start, namedBrands, "elsewhere"));
-    else if (brands.length === 1) anchors.push(createEmptyAnchor(passage, start, brands, "absent"));
+    } else if (brands.length === 1)
+      anchors.push(createEmptyAnchor(passage, start, brands, "absent"));
   });
   return anchors;
 }
@@ -144,9 +145,9 @@ function anchorHeadingBrands(brandMatches: BrandMatchesByPassage): Anchor[] {
     const isInSection =
       passage.heading === heading?.passage || passage.heading === heading?.passage.heading;
     if (match && isBrandHeading(passage, match)) heading = { passage, brands: match.brands };
-    else if (heading && isInSection && match?.type !== "exact")
+    else if (heading && isInSection && match?.type !== "exact") {
       anchors.push(createEmptyAnchor(passage, 0, heading.brands, "heading"));
-    else heading = undefined;
+    } else heading = undefined;
   }
   return anchors;
 }

@@ -56,8 +56,9 @@ function listNameForms(name: string): Token[][] {
     shortForm = shortForm.slice(0, -1);
     forms.push(shortForm);
   }
-  if (BRAND_PREFIXES.has(tokens[0]?.folded ?? ""))
+  if (BRAND_PREFIXES.has(tokens[0]?.folded ?? "")) {
     forms.push(...forms.map((form) => form.slice(1)));
+  }
   return forms.filter((form) => {
     const isMeaningful =
       form === tokens || !form.every((token) => isFunctionWord(token) || isBrandSuffix(token));
@@ -108,8 +109,9 @@ export function buildBrandIndex(brands: string[], aliases: BrandAlias[]): BrandI
   };
   // Creators mix up sister brands, such as Pomlo Beauty and Pomlo Skin.
   const families = new Map<string, string[]>();
-  for (const brand of brands)
+  for (const brand of brands) {
     appendToGroup(families, getKeyText(listNameForms(brand).at(-1) ?? []), brand);
+  }
   for (const family of families.values()) {
     addForms(
       index,

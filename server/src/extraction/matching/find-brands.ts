@@ -78,8 +78,9 @@ function findNearKey(
 ): BrandKey | undefined {
   return keys?.find((key) => {
     const maxEditCount = Math.max(key.text.length, text.length) / lettersPerEdit;
-    if (key.isCommonWord || Math.abs(key.text.length - text.length) > MAX_LENGTH_DIFFERENCE)
+    if (key.isCommonWord || Math.abs(key.text.length - text.length) > MAX_LENGTH_DIFFERENCE) {
       return false;
+    }
     return distance(key.text, text) <= maxEditCount;
   });
 }

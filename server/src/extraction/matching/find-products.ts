@@ -58,8 +58,9 @@ export function findProducts(
   for (const anchor of findAnchors(index, brandMatches)) {
     for (const alignment of alignNames(index, anchor)) {
       const candidate = scoreCandidate(index, alignment);
-      if (candidate.score >= MIN_SCORE)
+      if (candidate.score >= MIN_SCORE) {
         appendToGroup(candidatesByPassage, anchor.passage, candidate);
+      }
     }
   }
   const selections = [...candidatesByPassage.values()].flatMap(selectCandidates);

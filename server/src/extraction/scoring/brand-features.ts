@@ -71,8 +71,9 @@ function followsOtherProduct({ anchor, start }: Alignment, { gap, leading }: Nou
 
 /** Whether the words stand where a list item has its shade: "Pomlo Jelly Stick - Low Tide". */
 function isInShadePosition({ anchor, product, start }: Alignment, phrase: NounPhrase): boolean {
-  if (start <= anchor.end || anchor.passage.source === "captions" || hasTypeWord(phrase))
+  if (start <= anchor.end || anchor.passage.source === "captions" || hasTypeWord(phrase)) {
     return false;
+  }
   // Fragrances are often listed under one brand: "Orvélie: High Noon, Low Tide".
   const isNameWord = product.category === "fragrance" ? isTypeWord : isContentWord;
   return phrase.gap.some((token) => isNameWord(token) && !phrase.leading.includes(token));

@@ -81,8 +81,9 @@ function getFollowingWords({ anchor, end }: Alignment): Token[] {
     const index = end + offset;
     const previous = tokens[index - 1];
     if (!previous || isClauseStart(tokens, index)) return false;
-    if (isTypeWord(previous))
+    if (isTypeWord(previous)) {
       return extendsType(token) && !followsConjunction(anchor.passage, index);
+    }
     return isNameWord(token, anchor.passage);
   });
   return following.filter(isContentWord);

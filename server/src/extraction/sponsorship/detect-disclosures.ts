@@ -53,8 +53,9 @@ function findImpliedScope(cue: Cue, facts: VideoFacts): Scope | null {
 
   const brands = findNearbyBrands(facts.brandLocations, cue);
   if (brands.length > 0) return { type: "brands", brands };
-  if (isSectionLabel(cue) && facts.productHeadings.has(passage))
+  if (isSectionLabel(cue) && facts.productHeadings.has(passage)) {
     return { type: "section", heading: passage };
+  }
   if (cue.syntax === "label" && passage.text.endsWith(":")) return null;
   if (isItemLabel(cue)) return { type: "unspecified" };
   if (cue.compensation === "paid") return { type: "video", isExplicit: false };

@@ -52,8 +52,9 @@ export function findDefinedMarker(cue: Cue, usedMarkers: Set<string>): string | 
 
   if (hasWord(tokens, ASTERISK_WORDS)) return markerBefore ?? "*";
   // E.g. "Gifted*".
-  if (isWholeLine(cue) && !markerBefore && markerAfter && usedMarkers.has(markerAfter))
+  if (isWholeLine(cue) && !markerBefore && markerAfter && usedMarkers.has(markerAfter)) {
     return markerAfter;
+  }
   if (hasWord(tokens, LEGEND_WORDS) || (textBefore + textAfter).includes("=")) {
     return markerBefore ?? markerAfter ?? null;
   }

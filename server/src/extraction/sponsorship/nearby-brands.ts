@@ -26,8 +26,9 @@ export function locateBrands(
     }
   }
   for (const match of productMatches) {
-    for (const token of getSpanTokens(match.passage, match))
+    for (const token of getSpanTokens(match.passage, match)) {
       appendToGroup(locations, token, match.product.brand);
+    }
   }
   return locations;
 }

@@ -26,8 +26,9 @@ export function hasLetter(text: string): boolean {
  * A line that holds several chapters is split, and a range ("1:10-2:00") counts from its start.
  */
 export function splitChapters(line: string): TimedText[] {
-  if (!line.includes(":") || SCHEDULE_PATTERN.test(line))
+  if (!line.includes(":") || SCHEDULE_PATTERN.test(line)) {
     return [{ text: line, timestampSec: null }];
+  }
 
   const timestampsSec: number[] = [];
   const texts: string[] = [];

@@ -1,6 +1,6 @@
 import { getTableColumns, sql, type Column, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import type { Queryable } from "../db/client.js";
+import type { Queryable } from "./client.js";
 
 // Drizzle's `values` and `inArray` bind one parameter per value, which dominates the time of a
 // large import. These functions bind one parameter per statement.
