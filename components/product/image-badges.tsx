@@ -13,7 +13,7 @@ interface ImageBadgesProps {
 export function ImageBadges({ product }: ImageBadgesProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="absolute bottom-2 left-2 right-1 flex-row flex-wrap gap-1">
+    <View className="absolute bottom-1.5 left-1.5 right-0 flex-row flex-wrap gap-1">
       <Badge tone="surface" text={t(`categories.${product.category}`)} />
       {product.hasSponsoredMention && <SponsorshipBadge isSponsored />}
     </View>

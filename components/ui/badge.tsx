@@ -31,7 +31,7 @@ export function Badge({ text, tone, icon }: BadgeProps): ReactElement {
   return (
     <View
       className={mergeClassNames(
-        "flex-row items-center gap-1 rounded-full px-2 py-[3px]",
+        "flex-row items-center gap-1 rounded-full px-[7px] py-[3px]",
         style.container,
       )}
     >

@@ -4,9 +4,9 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "../time";
 const MAX_RELATIVE_AGE_MS = 14 * MS_PER_DAY;
 
 const monthAndDay = { month: "short", day: "numeric" } as const;
-const shortDateFormat = new Intl.DateTimeFormat(undefined, monthAndDay);
-const fullDateFormat = new Intl.DateTimeFormat(undefined, { ...monthAndDay, year: "numeric" });
-const utcDayFormat = new Intl.DateTimeFormat(undefined, { ...monthAndDay, timeZone: "UTC" });
+const shortDateFormat = new Intl.DateTimeFormat(i18n.language, monthAndDay);
+const fullDateFormat = new Intl.DateTimeFormat(i18n.language, { ...monthAndDay, year: "numeric" });
+const utcDayFormat = new Intl.DateTimeFormat(i18n.language, { ...monthAndDay, timeZone: "UTC" });
 
 /** "Jan 9, 2028" */
 export function formatFullDate(time: string): string {

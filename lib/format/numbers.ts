@@ -2,12 +2,13 @@ import { i18n } from "../i18n";
 
 // Constructing an Intl formatter is slow on Hermes, and every card shows a price.
 const priceFormats = new Map<string, Intl.NumberFormat>();
-const threeDigitFormat = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 3 });
-const decimalFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 });
+const threeDigitFormat = new Intl.NumberFormat(i18n.language, { maximumSignificantDigits: 3 });
+const decimalFormat = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 2 });
 
 export function formatPrice(amount: string | number, currency: string): string {
   const format =
-    priceFormats.get(currency) ?? new Intl.NumberFormat(undefined, { style: "currency", currency });
+    priceFormats.get(currency) ??
+    new Intl.NumberFormat(i18n.language, { style: "currency", currency });
   priceFormats.set(currency, format);
   return format.format(Number(amount));
 }
