@@ -123,8 +123,9 @@ function anchorNamePrefixes(
     if (namedBrands.length > MAX_FEATURED_BRAND_COUNT) return;
     if (namedBrands.length > 0) {
       anchors.push(createEmptyAnchor(passage, start, namedBrands, "elsewhere"));
-    } else if (brands.length === 1)
+    } else if (brands.length === 1) {
       anchors.push(createEmptyAnchor(passage, start, brands, "absent"));
+    }
   });
   return anchors;
 }
