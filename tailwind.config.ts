@@ -32,5 +32,7 @@ export default {
     fontSize: FONT_SIZES,
     extend: { borderRadius: { card: "20px" }, letterSpacing: { label: "0.7px" } },
   },
+  // A browser reset, which would override `placeholderTextColor` in the preview.
+  corePlugins: { preflight: false },
   plugins: [colorSchemePlugin],
 } satisfies Config;

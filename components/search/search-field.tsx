@@ -23,6 +23,7 @@ export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps)
         role="searchbox"
         aria-label={t("search.label")}
         placeholder={t("search.placeholder")}
+        placeholderTextColor={colors.secondary}
         selectionColor={colors.primary}
         value={value}
         onChangeText={onChangeText}
@@ -32,7 +33,7 @@ export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps)
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 font-body text-[16px] text-foreground outline-none placeholder:text-secondary"
+        className="min-h-12 min-w-0 flex-1 font-body text-[16px] text-foreground outline-none"
       />
       {value !== "" && (
         <IconButton

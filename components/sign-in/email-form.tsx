@@ -39,6 +39,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
         <TextInput
           aria-label={t("signIn.email")}
           placeholder={t("signIn.emailPlaceholder")}
+          placeholderTextColor={colors.secondary}
           selectionColor={colors.primary}
           value={text}
           onChangeText={changeText}
@@ -50,7 +51,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
           enterKeyHint="send"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={mergeClassNames(
-            "min-h-[52px] rounded-2xl border bg-surface px-4 font-body text-[16px] text-foreground outline-none placeholder:text-secondary",
+            "min-h-[52px] rounded-2xl border bg-surface px-4 font-body text-[16px] text-foreground outline-none",
             isInvalid ? "border-danger" : "border-border focus:border-foreground",
           )}
         />
