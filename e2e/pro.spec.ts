@@ -8,7 +8,7 @@ import {
   openTab,
   seedStorage,
   signUp,
-  subscribe,
+  purchaseSubscription,
   waitForPushDelivery,
 } from "./support/app-actions";
 import { createEmail } from "./support/backend";
@@ -29,7 +29,7 @@ test("acceptance 7: a free user's follow is created after a purchase", async ({
 }) => {
   await tapFollowAsFreeUser(page, backend);
 
-  await subscribe(page);
+  await purchaseSubscription(page);
   await getButton(page, "Back").click();
   await openTab(page, "Following");
 
@@ -80,7 +80,7 @@ test("a guest's follow survives Sign-in and Paywall", async ({ page, backend }) 
   await signUp(page, backend, createEmail());
   const [followResponse] = await Promise.all([
     page.waitForResponse("**/me/follows/*"),
-    subscribe(page),
+    purchaseSubscription(page),
   ]);
 
   expect(followResponse.status()).toBe(204);
@@ -90,7 +90,7 @@ test("a guest's follow survives Sign-in and Paywall", async ({ page, backend }) 
 test("a pending purchase completes the follow once it is approved", async ({ page, backend }) => {
   await tapFollowAsFreeUser(page, backend);
 
-  await subscribe(page, "Ask for approval");
+  await purchaseSubscription(page, "Ask for approval");
 
   await expect(getText(page, /waiting for approval/)).toBeVisible();
   await expect(getButton(page, FOLLOWING_LABEL)).toBeVisible();
@@ -104,7 +104,7 @@ test("a purchase that the server missed is granted at the next launch", async ({
     route.fulfill({ status: 503, json: { code: "service_unavailable" } }),
   );
   await tapFollowAsFreeUser(page, backend);
-  await subscribe(page);
+  await purchaseSubscription(page);
   await expect(getText(page, /^We couldn’t confirm your purchase/)).toBeVisible();
 
   await page.unrouteAll();
@@ -116,7 +116,7 @@ test("a purchase that the server missed is granted at the next launch", async ({
 test("one receipt cannot upgrade two accounts", async ({ page, backend }) => {
   await launchSignedIn(page, await backend.createSession(), "/settings");
   await getButton(page, "Get Dewly Pro").click();
-  await subscribe(page);
+  await purchaseSubscription(page);
   await getButton(page, "Sign out").click();
   await getButton(page, "Sign in").click();
   await signUp(page, backend, createEmail());

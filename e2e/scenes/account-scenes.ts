@@ -3,7 +3,7 @@ import {
   requestCode,
   seedSession,
   signIn,
-  subscribe,
+  purchaseSubscription,
   swipeLeft,
 } from "../support/app-actions";
 import { createEmail } from "../support/backend";
@@ -62,7 +62,7 @@ export const accountScenes = [
   }),
   createScene("paywall-failed", /^The store couldn’t/, async (fixtures) => {
     await openPaywall(fixtures);
-    await subscribe(fixtures.page, "Fail");
+    await purchaseSubscription(fixtures.page, "Fail");
   }),
   createScene("paywall-nothing-to-restore", /^This store account/, async (fixtures) => {
     await openPaywall(fixtures);

@@ -69,7 +69,7 @@ export async function signUp(page, backend, email) {
   await getButton(page, "Not now").click();
 }
 
-export async function subscribe(page, storeChoice = "Confirm purchase") {
+export async function purchaseSubscription(page, storeChoice = "Confirm purchase") {
   await getButton(page, "Subscribe for $29.99 a year").click();
   await getButton(page, storeChoice).click();
 }

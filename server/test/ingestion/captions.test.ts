@@ -29,14 +29,14 @@ async function startWithCaptions(files, description = "") {
 
   await createSerum();
   const youtube = await startWithCreators([buildChannel([buildVideo({ description })])]);
-  const ingest = (options) => youtube.ingest({ captionsDirectory, ...options });
-  return { ingest, captionsDirectory, writeCaptions };
+  const runIngestion = (options) => youtube.runIngestion({ captionsDirectory, ...options });
+  return { runIngestion, captionsDirectory, writeCaptions };
 }
 
 it("stores one mention at 10 s, without repeated words, from a rolling caption", async () => {
-  const { ingest } = await startWithCaptions({ "routine.en.vtt": ROLLING_VTT });
+  const { runIngestion } = await startWithCaptions({ "routine.en.vtt": ROLLING_VTT });
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toMatchObject([
     { timestampSec: 10, quote: "Acme Dew Serum is my favorite" },
@@ -45,112 +45,120 @@ it("stores one mention at 10 s, without repeated words, from a rolling caption",
 
 it("reads an SRT file with a byte order mark and CRLF line endings", async () => {
   const srt = "\uFEFF1\r\n00:00:15,000 --> 00:00:18,000\r\nI love the Acme Dew Serum\r\n";
-  const { ingest } = await startWithCaptions({ "routine.SRT": srt });
+  const { runIngestion } = await startWithCaptions({ "routine.SRT": srt });
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toMatchObject([{ timestampSec: 15 }]);
 });
 
 it("removes NUL bytes from captions", async () => {
-  const { ingest } = await startWithCaptions({ "routine.vtt": buildVtt(20, "Acme Dew\0 Serum") });
+  const { runIngestion } = await startWithCaptions({
+    "routine.vtt": buildVtt(20, "Acme Dew\0 Serum"),
+  });
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toMatchObject([{ quote: "Acme Dew Serum" }]);
 });
 
 it("prefers the English file", async () => {
   const files = { "routine.de.vtt": buildVtt(10), "routine.en-GB.vtt": buildVtt(20) };
-  const { ingest } = await startWithCaptions({ ...files, "routine.fr.vtt": buildVtt(30) });
+  const { runIngestion } = await startWithCaptions({ ...files, "routine.fr.vtt": buildVtt(30) });
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toMatchObject([{ timestampSec: 20 }]);
 });
 
 it("gives an untimed mention its time when a file arrives later", async () => {
-  const { ingest, writeCaptions } = await startWithCaptions({}, "Acme Dew Serum");
-  await ingest();
+  const { runIngestion, writeCaptions } = await startWithCaptions({}, "Acme Dew Serum");
+  await runIngestion();
   const [{ id }] = await listMentions();
   await writeCaptions("routine.vtt", buildVtt(20));
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toMatchObject([{ id, timestampSec: 20 }]);
 });
 
 it("extracts a video again when its file changes", async () => {
-  const { ingest, writeCaptions } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
-  await ingest();
+  const { runIngestion, writeCaptions } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
+  await runIngestion();
   await writeCaptions("routine.vtt", buildVtt(35, "I really love the Acme Dew Serum"));
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toMatchObject([{ timestampSec: 35 }]);
 });
 
 it("does not extract a video again for an unchanged file", async () => {
-  const { ingest } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
-  await ingest();
+  const { runIngestion } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
+  await runIngestion();
 
-  expect((await ingest()).counts.extractedVideoCount).toBe(0);
+  expect((await runIngestion()).counts.extractedVideoCount).toBe(0);
 });
 
 it("deletes the captions' mentions when their file is emptied", async () => {
-  const { ingest, writeCaptions } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
-  await ingest();
+  const { runIngestion, writeCaptions } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
+  await runIngestion();
   await writeCaptions("routine.vtt", "");
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toEqual([]);
 });
 
 it("ignores other files, and captions of unknown videos", async () => {
-  const { ingest } = await startWithCaptions({ "routine.txt": "notes", "unknown.vtt": "<html>" });
+  const { runIngestion } = await startWithCaptions({
+    "routine.txt": "notes",
+    "unknown.vtt": "<html>",
+  });
 
-  expect((await ingest()).failures).toEqual([]);
+  expect((await runIngestion()).failures).toEqual([]);
 });
 
 it.each([
   ["has no valid srt cue in UTF-8", "<html>"],
   ["must be at most 10000000 bytes, got 10000001", "a".repeat(10_000_001)],
 ])("reports a file that %s, and still reads the description", async (problem, content) => {
-  const { ingest } = await startWithCaptions({ "routine.srt": content }, "0:42 Acme Dew Serum");
+  const { runIngestion } = await startWithCaptions(
+    { "routine.srt": content },
+    "0:42 Acme Dew Serum",
+  );
 
-  const { failures } = await ingest();
+  const { failures } = await runIngestion();
 
   expect(failures).toEqual([`video routine: routine.srt ${problem}`]);
   expect(await listMentions()).toMatchObject([{ timestampSec: 42 }]);
 });
 
 it("reports a missing directory, and still reads the description", async () => {
-  const { ingest, captionsDirectory } = await startWithCaptions({}, "0:42 Acme Dew Serum");
+  const { runIngestion, captionsDirectory } = await startWithCaptions({}, "0:42 Acme Dew Serum");
   await rm(captionsDirectory, { recursive: true });
 
-  const { failures } = await ingest();
+  const { failures } = await runIngestion();
 
   expect(failures).toEqual([expect.stringMatching(/^CAPTIONS_DIRECTORY: ENOENT/)]);
   expect(await listMentions()).toHaveLength(1);
 });
 
 it("keeps the captions' mentions when their file is damaged", async () => {
-  const { ingest, writeCaptions } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
-  await ingest();
+  const { runIngestion, writeCaptions } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
+  await runIngestion();
   await writeCaptions("routine.vtt", "<html>");
 
-  await ingest();
+  await runIngestion();
 
   expect(await listMentions()).toMatchObject([{ timestampSec: 20 }]);
 });
 
 it("keeps the captions' mentions in a run without CAPTIONS_DIRECTORY", async () => {
-  const { ingest } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
-  await ingest();
+  const { runIngestion } = await startWithCaptions({ "routine.vtt": buildVtt(20) });
+  await runIngestion();
   await createProduct();
 
-  const { failures } = await ingest({ captionsDirectory: undefined });
+  const { failures } = await runIngestion({ captionsDirectory: undefined });
 
   expect(failures).toEqual(["video routine: its caption file is no longer in CAPTIONS_DIRECTORY"]);
   expect(await listMentions()).toMatchObject([{ timestampSec: 20 }]);

@@ -41,8 +41,8 @@ it("refuses a handle that YouTube does not know", async () => {
 it("removes only that creator's videos and mentions", async () => {
   await createSerum();
   const mina = buildChannel([buildVideo({ id: "by-mina" })], { id: "UC-mina", handle: "@mina" });
-  const { ingest } = await startWithCreators([buildChannel([buildVideo()]), mina]);
-  await ingest();
+  const { runIngestion } = await startWithCreators([buildChannel([buildVideo()]), mina]);
+  await runIngestion();
 
   await removeCreator(context, "@amara");
 
@@ -64,10 +64,10 @@ it("refuses to remove by a handle that two creators have", async () => {
 
 it("updates a creator's details at the next ingestion", async () => {
   const channel = buildChannel();
-  const { ingest } = await startWithCreators([channel]);
+  const { runIngestion } = await startWithCreators([channel]);
   Object.assign(channel, { title: "Amara in Bloom", handle: "@bloom", subscriberCount: 5000 });
 
-  await ingest();
+  await runIngestion();
 
   expect(await listCreators(db)).toMatchObject([
     { name: "Amara in Bloom", handle: "@bloom", subscriberCount: 5000 },
@@ -76,9 +76,9 @@ it("updates a creator's details at the next ingestion", async () => {
 
 it("sets lastVideoAt to the date of the newest video", async () => {
   const newest = buildVideo({ id: "newest", publishedAt: new Date("2027-01-09T08:00:00Z") });
-  const { ingest } = await startWithCreators([buildChannel([buildVideo(), newest])]);
+  const { runIngestion } = await startWithCreators([buildChannel([buildVideo(), newest])]);
 
-  await ingest();
+  await runIngestion();
 
   expect(await listCreators(db)).toMatchObject([{ lastVideoAt: new Date("2027-01-09T08:00:00Z") }]);
 });

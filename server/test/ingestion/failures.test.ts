@@ -23,30 +23,30 @@ function buildTwoChannels() {
 }
 
 it("reports a creator as unavailable when the channels reply has no items key", async () => {
-  const { ingest, overrides } = await startWithCreators([buildChannel()]);
+  const { runIngestion, overrides } = await startWithCreators([buildChannel()]);
   overrides.set("/channels", replyWithJson({ pageInfo: { totalResults: 0 } }));
 
-  const { failures } = await ingest();
+  const { failures } = await runIngestion();
 
   expect(failures).toEqual(["creator Amara (UC-amara): channel is unavailable on YouTube"]);
 });
 
 it("ingests the other creators when one channel is unavailable", async () => {
   const channels = buildTwoChannels();
-  const { ingest } = await startWithCreators(channels);
+  const { runIngestion } = await startWithCreators(channels);
   channels.shift();
 
-  const { failures } = await ingest();
+  const { failures } = await runIngestion();
 
   expect(failures).toEqual(["creator Amara (UC-amara): channel is unavailable on YouTube"]);
   expect(await listVideoIds()).toEqual(["by-mina"]);
 });
 
 it("ingests the other creators when one's requests fail", async () => {
-  const { ingest, overrides } = await startWithCreators(buildTwoChannels());
+  const { runIngestion, overrides } = await startWithCreators(buildTwoChannels());
   overrides.set("id=routine", replyWithError(500, "backendError", "try later"));
 
-  const { failures } = await ingest();
+  const { failures } = await runIngestion();
 
   expect(failures).toEqual([
     "creator Amara (UC-amara): YouTube videos request failed: HTTP 500: backendError: try later",
@@ -55,19 +55,19 @@ it("ingests the other creators when one's requests fail", async () => {
 });
 
 it("polls uploads when the channels request fails", async () => {
-  const { ingest, overrides } = await startWithCreators(buildTwoChannels());
+  const { runIngestion, overrides } = await startWithCreators(buildTwoChannels());
   overrides.set("/channels", replyWithError(500, "backendError"));
 
-  await ingest();
+  await runIngestion();
 
   expect(await listVideoIds()).toEqual(["by-mina", "routine"]);
 });
 
 it("stores the other videos when one is malformed", async () => {
   const videos = [buildVideo({ id: "malformed", title: null }), buildVideo()];
-  const { ingest } = await startWithCreators([buildChannel(videos)]);
+  const { runIngestion } = await startWithCreators([buildChannel(videos)]);
 
-  const { failures } = await ingest();
+  const { failures } = await runIngestion();
 
   expect(failures).toEqual([expect.stringMatching(/^video malformed: .*snippet.title/)]);
   expect(await listVideoIds()).toEqual(["routine"]);
@@ -75,11 +75,11 @@ it("stores the other videos when one is malformed", async () => {
 
 it("stores the other videos' mentions when the database rejects one's", async () => {
   await createSerum();
-  const { ingest } = await startWithCreators([buildChannel(buildDailyVideos(2))]);
+  const { runIngestion } = await startWithCreators([buildChannel(buildDailyVideos(2))]);
   await db.execute(sql`alter table mentions add constraint fault check (video_id <> 'day-1')`);
   onTestFinished(() => db.execute(sql`alter table mentions drop constraint fault`));
 
-  const { counts } = await ingest();
+  const { counts } = await runIngestion();
 
   expect(counts.pendingVideoCount).toBe(1);
   expect(await listMentions()).toMatchObject([{ videoId: "day-2" }]);
@@ -87,22 +87,22 @@ it("stores the other videos' mentions when the database rejects one's", async ()
 
 it("extracts the videos that an interrupted run only stored", async () => {
   await createSerum();
-  const { ingest } = await startWithCreators([buildChannel([buildVideo()])]);
+  const { runIngestion } = await startWithCreators([buildChannel([buildVideo()])]);
   function interruptAfterPolling(message) {
     if (message.startsWith("Polling")) throw new Error("interrupted");
   }
-  await expect(ingest({ onProgress: interruptAfterPolling })).rejects.toThrow("interrupted");
+  await expect(runIngestion({ onProgress: interruptAfterPolling })).rejects.toThrow("interrupted");
 
-  const { counts } = await ingest();
+  const { counts } = await runIngestion();
 
   expect(counts).toMatchObject({ newVideoCount: 0, newMentionCount: 1 });
 });
 
 it("stores each video and mention once when two ingestions start together", async () => {
   await createSerum();
-  const { ingest } = await startWithCreators([buildChannel(buildDailyVideos(20))]);
+  const { runIngestion } = await startWithCreators([buildChannel(buildDailyVideos(20))]);
 
-  const [first, second] = await Promise.all([ingest(), ingest()]);
+  const [first, second] = await Promise.all([runIngestion(), runIngestion()]);
 
   expect([...first.failures, ...second.failures]).toEqual([]);
   expect(first.counts.newVideoCount + second.counts.newVideoCount).toBe(20);

@@ -17,7 +17,7 @@ it("puts a mentioned product in Trending", async () => {
 });
 
 it("queues one alert for a new video, and none for the backfill", async () => {
-  const { ingest, channel } = await ingestOneVideo();
+  const { runIngestion, channel } = await ingestOneVideo();
   const [creator] = await listCreators(db);
   const user = await createProUser();
   await createDevice(user);
@@ -25,8 +25,8 @@ it("queues one alert for a new video, and none for the backfill", async () => {
   clock.advance(MS_PER_HOUR);
   channel.videos.push(buildVideo({ id: "new", publishedAt: clock.now() }));
 
-  await ingest();
-  await ingest();
+  await runIngestion();
+  await runIngestion();
 
   expect(await db.select().from(notifications)).toMatchObject([{ refId: "new" }]);
 });

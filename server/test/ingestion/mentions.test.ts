@@ -48,51 +48,51 @@ describe("stored mentions", () => {
   });
 
   it("writes no creator, video or mention row in a second run", async () => {
-    const { ingest } = await ingestOneVideo({ hasPaidPromotion: true });
+    const { runIngestion } = await ingestOneVideo({ hasPaidPromotion: true });
     const rowVersions = await listRowVersions();
     clock.advance(MS_PER_HOUR);
 
-    const { counts } = await ingest();
+    const { counts } = await runIngestion();
 
     expect(counts.extractedVideoCount).toBe(0);
     expect(await listRowVersions()).toEqual(rowVersions);
   });
 
   it("writes no such row when another extraction has the same result", async () => {
-    const { ingest } = await ingestOneVideo({ hasPaidPromotion: true });
+    const { runIngestion } = await ingestOneVideo({ hasPaidPromotion: true });
     const rowVersions = await listRowVersions();
     await createProduct({ brand: "Pomlo", name: "Cloud Blush", category: "makeup" });
 
-    const { counts } = await ingest();
+    const { counts } = await runIngestion();
 
     expect(counts.extractedVideoCount).toBe(1);
     expect(await listRowVersions()).toEqual(rowVersions);
   });
 
   it("keeps a mention's id when its description line is edited", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     const [{ id }] = await listMentions();
     video.description = "1:10 Acme Dew Serum";
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ id, timestampSec: 70 }]);
   });
 
   it("deletes a mention that an edit removes", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     video.description = "Thanks for watching";
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toEqual([]);
   });
 
   it("marks a video and its mention sponsored after a later declaration", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     video.hasPaidPromotion = true;
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideos()).toMatchObject([{ isSponsoredVideo: true }]);
     expect(await listMentions()).toMatchObject([{ sponsored: true }]);
@@ -102,33 +102,35 @@ describe("stored mentions", () => {
 describe("catalog changes", () => {
   it("finds a new product in an older stored video", async () => {
     const video = buildVideo({ publishedAt: getDaysAgo(90) });
-    const { ingest } = await startWithCreators([buildChannel([video])]);
-    await ingest();
+    const { runIngestion } = await startWithCreators([buildChannel([video])]);
+    await runIngestion();
     const product = await createSerum();
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ productId: product.id }]);
   });
 
   it("finds a new alias in a stored video", async () => {
-    const { ingest, product } = await ingestOneVideo({ description: "0:42 Zephyrine Dew Serum" });
+    const { runIngestion, product } = await ingestOneVideo({
+      description: "0:42 Zephyrine Dew Serum",
+    });
     await db
       .insert(brandAliases)
       .values({ alias: "Zephyrine", normalizedAlias: "zephyrine", brandId: product.brandId });
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ productId: product.id, isVisible: true }]);
   });
 
   it("keeps a mention with the product that its own was merged into", async () => {
-    const { ingest, product } = await ingestOneVideo();
+    const { runIngestion, product } = await ingestOneVideo();
     const [{ id }] = await listMentions();
     const target = await createProduct({ name: "Morning Glow Elixir" });
     await mergeProducts(db, product.id, target.id, clock.now());
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ id, productId: target.id }]);
   });
@@ -136,11 +138,11 @@ describe("catalog changes", () => {
 
 describe("an operator's decision", () => {
   it("keeps a rejected mention hidden after an edit", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     await decideOnlyMention("rejected");
     video.description = "1:10 Acme Dew Serum";
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ reviewStatus: "rejected", isVisible: false }]);
   });
@@ -148,63 +150,63 @@ describe("an operator's decision", () => {
   it.each(["approved", "rejected"])(
     "keeps a mention that is %s and no longer extracted",
     async (reviewStatus) => {
-      const { ingest, video } = await ingestOneVideo();
+      const { runIngestion, video } = await ingestOneVideo();
       await decideOnlyMention(reviewStatus);
       video.description = "Thanks for watching";
 
-      await ingest();
+      await runIngestion();
 
       expect(await listMentions()).toMatchObject([{ reviewStatus }]);
     },
   );
 
   it("keeps successive corrections after an edit", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     await decideOnlyMention("approved", { timestampSec: 95 });
     await decideOnlyMention("approved", { sponsorship: GIFT });
     video.description = "1:10 Acme Dew Serum";
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ timestampSec: 95, sponsorship: GIFT }]);
   });
 
   it("still updates the fields that were not corrected", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     await decideOnlyMention("approved", { sponsorship: GIFT });
     video.description = "1:10 Acme Dew Serum";
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ timestampSec: 70 }]);
   });
 
   it("keeps a removed badge removed", async () => {
-    const { ingest, video } = await ingestOneVideo({ title: "My routine #ad" });
+    const { runIngestion, video } = await ingestOneVideo({ title: "My routine #ad" });
     await decideOnlyMention("approved", { sponsorship: null });
     video.description = "1:10 Acme Dew Serum";
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ sponsored: false }]);
   });
 
   it("restores a removed badge when the creator declares paid promotion", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     await decideOnlyMention("approved", { sponsorship: null });
     video.hasPaidPromotion = true;
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ sponsored: true }]);
   });
 
   it("applies a later paid promotion to a mention that is no longer extracted", async () => {
-    const { ingest, video } = await ingestOneVideo();
+    const { runIngestion, video } = await ingestOneVideo();
     await decideOnlyMention("approved");
     Object.assign(video, { description: "Thanks for watching", hasPaidPromotion: true });
 
-    await ingest();
+    await runIngestion();
 
     expect(await listMentions()).toMatchObject([{ sponsored: true }]);
   });

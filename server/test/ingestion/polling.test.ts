@@ -22,81 +22,85 @@ function countPageRequests(requests) {
 
 describe("new videos", () => {
   it("stores the last 120 days across pages and batches", async () => {
-    const { ingest, requests } = await startWithCreators([buildChannel(buildDailyVideos(300))]);
+    const { runIngestion, requests } = await startWithCreators([
+      buildChannel(buildDailyVideos(300)),
+    ]);
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideos()).toHaveLength(120);
     expect(countPageRequests(requests)).toBe(3);
   });
 
   it("reads one page when nothing is new", async () => {
-    const { ingest, requests } = await startWithCreators([buildChannel(buildDailyVideos(60))]);
-    await ingest();
+    const { runIngestion, requests } = await startWithCreators([
+      buildChannel(buildDailyVideos(60)),
+    ]);
+    await runIngestion();
     requests.length = 0;
 
-    await ingest();
+    await runIngestion();
 
     expect(countPageRequests(requests)).toBe(1);
   });
 
   it("catches up on more than a page after an outage", async () => {
     const channel = buildChannel();
-    const { ingest } = await startWithCreators([channel]);
-    await ingest();
+    const { runIngestion } = await startWithCreators([channel]);
+    await runIngestion();
     clock.advance(70 * MS_PER_DAY);
     channel.videos = buildDailyVideos(65);
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideos()).toHaveLength(65);
   });
 
   it("finds a video that enters the playlist below a stored one", async () => {
     const channel = buildChannel([buildVideo()]);
-    const { ingest } = await startWithCreators([channel]);
-    await ingest();
+    const { runIngestion } = await startWithCreators([channel]);
+    await runIngestion();
     channel.videos.push(buildVideo({ id: "late", publishedAt: getDaysAgo(20) }));
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideoIds()).toEqual(["late", "routine"]);
   });
 
   it("reads on past an old video that is out of order", async () => {
-    const { ingest, overrides } = await startWithCreators([buildChannel([buildVideo()])]);
+    const { runIngestion, overrides } = await startWithCreators([buildChannel([buildVideo()])]);
     const oldItem = toPlaylistItem({ id: "old", publishedAt: getDaysAgo(900) });
     overrides.set("pageToken=next", replyWithJson({ items: [toPlaylistItem(buildVideo())] }));
     overrides.set("/playlistItems", replyWithJson({ items: [oldItem], nextPageToken: "next" }));
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideoIds()).toEqual(["routine"]);
   });
 
   it("stores a video whose playlist item has no date", async () => {
-    const { ingest, overrides } = await startWithCreators([buildChannel([buildVideo()])]);
+    const { runIngestion, overrides } = await startWithCreators([buildChannel([buildVideo()])]);
     overrides.set("/playlistItems", replyWithJson({ items: [toPlaylistItem({ id: "routine" })] }));
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideoIds()).toEqual(["routine"]);
   });
 
   it("stops after 10 pages of a playlist that never ends", async () => {
-    const { ingest, overrides, requests } = await startWithCreators([buildChannel()]);
+    const { runIngestion, overrides, requests } = await startWithCreators([buildChannel()]);
     overrides.set("/playlistItems", replyWithJson({ items: [], nextPageToken: "again" }));
 
-    await ingest();
+    await runIngestion();
 
     expect(countPageRequests(requests)).toBe(10);
   });
 
   it("removes characters that PostgreSQL cannot store", async () => {
     const video = buildVideo({ title: "Gl\0ow ✨", description: "Hal\ud83df 💄" });
-    const { ingest } = await startWithCreators([buildChannel([video], { title: "Ama\0ra" })]);
+    const { runIngestion } = await startWithCreators([buildChannel([video], { title: "Ama\0ra" })]);
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideos()).toMatchObject([{ title: "Glow ✨", description: "Half 💄" }]);
   });
@@ -104,11 +108,11 @@ describe("new videos", () => {
 
 describe("broadcasts", () => {
   it.each(["live", "upcoming"])("defers a video that is %s", async (liveBroadcastContent) => {
-    const { ingest } = await startWithCreators([
+    const { runIngestion } = await startWithCreators([
       buildChannel([buildVideo({ liveBroadcastContent })]),
     ]);
 
-    const { counts } = await ingest();
+    const { counts } = await runIngestion();
 
     expect(counts.deferredVideoCount).toBe(1);
     expect(await listVideos()).toEqual([]);
@@ -116,12 +120,12 @@ describe("broadcasts", () => {
 
   it("stores a deferred video once it ends, though the polled pages no longer list it", async () => {
     const video = buildVideo({ liveBroadcastContent: "live" });
-    const { ingest, overrides } = await startWithCreators([buildChannel([video])]);
-    await ingest();
+    const { runIngestion, overrides } = await startWithCreators([buildChannel([video])]);
+    await runIngestion();
     video.liveBroadcastContent = "none";
     overrides.set("/playlistItems", replyWithJson({ items: [] }));
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideoIds()).toEqual(["routine"]);
   });
@@ -129,35 +133,35 @@ describe("broadcasts", () => {
 
 describe("isBackfill", () => {
   it("is true for a video published before its creator was added", async () => {
-    const { ingest } = await startWithCreators([buildChannel([buildVideo()])]);
+    const { runIngestion } = await startWithCreators([buildChannel([buildVideo()])]);
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideos()).toMatchObject([{ isBackfill: true }]);
   });
 
   it("is false for the first upload of a creator who had none", async () => {
     const channel = buildChannel();
-    const { ingest } = await startWithCreators([channel]);
-    await ingest();
+    const { runIngestion } = await startWithCreators([channel]);
+    await runIngestion();
     clock.advance(MS_PER_HOUR);
     channel.videos.push(buildVideo({ publishedAt: clock.now() }));
 
-    await ingest();
+    await runIngestion();
 
     expect(await listVideos()).toMatchObject([{ isBackfill: false }]);
   });
 
   it("is false only for the new video after a first ingestion that failed half-way", async () => {
     const channel = buildChannel(buildDailyVideos(60));
-    const { ingest, overrides } = await startWithCreators([channel]);
+    const { runIngestion, overrides } = await startWithCreators([channel]);
     overrides.set("day-60", replyWithError(500, "backendError"));
-    await ingest();
+    await runIngestion();
     overrides.clear();
     clock.advance(MS_PER_HOUR);
     channel.videos.push(buildVideo({ id: "new", publishedAt: clock.now() }));
 
-    await ingest();
+    await runIngestion();
 
     const videos = await listVideos();
     expect(videos).toHaveLength(61);

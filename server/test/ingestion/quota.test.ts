@@ -16,9 +16,9 @@ function setClock(time) {
   clock.advance(new Date(time) - clock.now());
 }
 
-async function exceedQuota({ ingest, overrides, requests }) {
+async function exceedQuota({ runIngestion, overrides, requests }) {
   overrides.set("/", replyWithError(403, "quotaExceeded"));
-  const summary = await ingest();
+  const summary = await runIngestion();
   overrides.clear();
   requests.length = 0;
   return summary;
@@ -29,9 +29,9 @@ function buildChannels(ids) {
 }
 
 it("counts one unit per request, for the run and for the day", async () => {
-  const { ingest } = await startWithCreators([buildChannel([buildVideo()])]);
+  const { runIngestion } = await startWithCreators([buildChannel([buildVideo()])]);
 
-  const { counts } = await ingest();
+  const { counts } = await runIngestion();
 
   expect(counts.quotaUnitCount).toBe(3);
   expect(await getQuotaUsage(db, clock.now())).toEqual({ unitCount: 4, isExceeded: false });
@@ -59,7 +59,7 @@ it.each([
     await exceedQuota(youtube);
     setClock(end);
 
-    await youtube.ingest();
+    await youtube.runIngestion();
 
     expect(youtube.requests).toHaveLength(expectedCount);
   },
@@ -74,7 +74,7 @@ it("refuses to add a creator while the quota is exceeded", async () => {
 
 it("extracts stored videos while the quota is exceeded", async () => {
   const youtube = await startWithCreators([buildChannel([buildVideo()])]);
-  await youtube.ingest();
+  await youtube.runIngestion();
   await createSerum();
 
   await exceedQuota(youtube);
@@ -83,21 +83,23 @@ it("extracts stored videos while the quota is exceeded", async () => {
 });
 
 it("polls every new creator, whatever the quota", async () => {
-  const { ingest } = await startWithCreators(buildChannels(["a", "b", "c"]), { dailyQuota: 24 });
+  const { runIngestion } = await startWithCreators(buildChannels(["a", "b", "c"]), {
+    dailyQuota: 24,
+  });
 
-  expect((await ingest()).counts.polledCreatorCount).toBe(3);
+  expect((await runIngestion()).counts.polledCreatorCount).toBe(3);
 });
 
 it("polls creators in turn when the quota covers only some each hour", async () => {
-  const { ingest, requests } = await startWithCreators(buildChannels(["a", "b"]), {
+  const { runIngestion, requests } = await startWithCreators(buildChannels(["a", "b"]), {
     dailyQuota: 24,
   });
-  await ingest();
+  await runIngestion();
   requests.length = 0;
 
   for (let runIndex = 0; runIndex < 3; runIndex++) {
     clock.advance(MS_PER_HOUR);
-    await ingest();
+    await runIngestion();
   }
 
   expect(requests.flatMap((request) => request.query.playlistId ?? [])).toEqual([

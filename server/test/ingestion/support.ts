@@ -57,8 +57,8 @@ export async function startYouTube(channels = [], { dailyQuota, timeoutMs } = {}
     .use(createYouTubeStandIn(() => channels));
   const config = { apiKey: API_KEY, apiUrl: await startLocalServer(app), dailyQuota };
   const platform = createYouTubeClient(config, { timeoutMs, retryDelayMs: 0 });
-  const ingest = (options) => ingestVideos(context, { platform, ...options });
-  return { config, platform, requests, overrides, ingest };
+  const runIngestion = (options) => ingestVideos(context, { platform, ...options });
+  return { config, platform, requests, overrides, runIngestion };
 }
 
 /** Like `startYouTube`, with each channel already added as a creator. */
@@ -75,7 +75,7 @@ export async function ingestOneVideo(values) {
   const video = buildVideo(values);
   const channel = buildChannel([video]);
   const youtube = await startWithCreators([channel]);
-  await youtube.ingest();
+  await youtube.runIngestion();
   return { ...youtube, product, channel, video };
 }
 

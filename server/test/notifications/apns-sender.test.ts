@@ -158,7 +158,7 @@ describe("failures", () => {
 
   it("throws when APNs is down", async () => {
     const apns = await startApnsStandIn();
-    apns.stop();
+    apns.stopServer();
 
     await expect(createSender(apns).send(DEVICE, MESSAGE)).rejects.toThrow("ECONNREFUSED");
   });

@@ -27,12 +27,12 @@ export async function startApnsStandIn(replies = []) {
   server.on("session", (session) => sessions.push(session));
   await once(server.listen(0, "127.0.0.1"), "listening");
 
-  function stop() {
+  function stopServer() {
     server.close();
     for (const session of sessions) session.destroy();
   }
-  onTestFinished(stop);
-  return { url: `http://127.0.0.1:${server.address().port}`, requests, sessions, stop };
+  onTestFinished(stopServer);
+  return { url: `http://127.0.0.1:${server.address().port}`, requests, sessions, stopServer };
 }
 
 export function createErrorReply(status, body) {

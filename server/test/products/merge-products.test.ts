@@ -35,7 +35,7 @@ function importSource(values = {}) {
   });
 }
 
-function merge(from = source, into = target) {
+function runMerge(from = source, into = target) {
   return mergeProducts(db, from.id, into.id, clock.now());
 }
 
@@ -48,7 +48,7 @@ beforeEach(async () => {
 
 describe("catalog", () => {
   it("moves the offers", async () => {
-    await merge();
+    await runMerge();
 
     expect(await getOffers()).toMatchObject([{ price: "16.00" }, { price: "20.00" }]);
   });
@@ -56,7 +56,7 @@ describe("catalog", () => {
   it("keeps the cheaper of one retailer's two offers", async () => {
     await importRows([{}, { title: "Dewy Drops", price: "19.00 USD" }]);
 
-    await merge();
+    await runMerge();
 
     expect(await getOffers()).toMatchObject([{ price: "16.00" }, { price: "19.00" }]);
   });
@@ -64,14 +64,14 @@ describe("catalog", () => {
   it("moves the history", async () => {
     clock.advance(MS_PER_DAY);
 
-    await merge();
+    await runMerge();
 
     const [firstDay] = await getPriceHistory(db, target.id, clock.now());
     expect(firstDay).toEqual({ date: "2027-01-09", price: "16.00" });
   });
 
   it("survives a later import", async () => {
-    await merge();
+    await runMerge();
 
     await importSource();
 
@@ -79,7 +79,7 @@ describe("catalog", () => {
   });
 
   it("lets extraction find the surviving product by the merged name", async () => {
-    await merge();
+    await runMerge();
     const { products, aliases } = await loadExtractionCatalog(db);
     const video = {
       title: "",
@@ -96,8 +96,8 @@ describe("catalog", () => {
   it("redirects an id through two merges", async () => {
     const survivor = await createProduct();
 
-    await merge();
-    await merge(target, survivor);
+    await runMerge();
+    await runMerge(target, survivor);
 
     expect(await resolveProductId(db, source.id)).toBe(survivor.id);
   });
@@ -105,7 +105,7 @@ describe("catalog", () => {
   it("gives a target without offers the source's price", async () => {
     await importRows([{ title: "Balm", link: "" }]);
 
-    await merge(source, await getProduct("Balm"));
+    await runMerge(source, await getProduct("Balm"));
 
     expect(await getProduct("Balm")).toMatchObject({ lowestPrice: "16.00", currency: "USD" });
   });
@@ -113,17 +113,19 @@ describe("catalog", () => {
   it("gives a target without a stated size the source's size", async () => {
     await importSource({ title: "Dew Drops 30 ml" });
 
-    await merge(await getProduct("Dew Drops"));
+    await runMerge(await getProduct("Dew Drops"));
 
     expect(await getProduct()).toMatchObject({ lowestPrice: "16.00", referenceSize: "30 ml" });
   });
 
   it("refuses to merge a product into itself", async () => {
-    await expect(merge(source, source)).rejects.toThrow("into itself");
+    await expect(runMerge(source, source)).rejects.toThrow("into itself");
   });
 
   it("refuses an id that is not a UUID", async () => {
-    await expect(merge({ id: "serum" })).rejects.toThrow('product id must be a UUID, got "serum"');
+    await expect(runMerge({ id: "serum" })).rejects.toThrow(
+      'product id must be a UUID, got "serum"',
+    );
   });
 });
 
@@ -131,7 +133,7 @@ describe("mentions", () => {
   it("moves a mention with its review decision", async () => {
     const { id } = await createMention({ product: source, reviewStatus: "rejected" });
 
-    await merge();
+    await runMerge();
 
     expect(await db.select().from(mentions)).toMatchObject([
       { id, productId: target.id, reviewStatus: "rejected" },
@@ -143,7 +145,7 @@ describe("mentions", () => {
     await createMention({ video, product: source, timestampSec: 10 });
     await createMention({ video, product: target, timestampSec: 90, sponsored: true });
 
-    await merge();
+    await runMerge();
 
     expect(await db.select().from(mentions)).toMatchObject([{ timestampSec: 10, sponsored: true }]);
   });
@@ -153,7 +155,7 @@ describe("mentions", () => {
     await createMention({ video, product: source, timestampSec: 90, reviewStatus: "approved" });
     await createMention({ video, product: target, timestampSec: 10 });
 
-    await merge();
+    await runMerge();
 
     expect(await db.select().from(mentions)).toMatchObject([{ reviewStatus: "approved" }]);
   });
@@ -164,7 +166,7 @@ describe("mentions", () => {
     const kept = await createMention({ video, product: target });
     await db.insert(mentionReports).values({ mentionId: duplicate.id, reason: "wrong_time" });
 
-    await merge();
+    await runMerge();
 
     expect(await db.select().from(mentionReports)).toMatchObject([{ mentionId: kept.id }]);
   });
@@ -174,7 +176,7 @@ describe("saves", () => {
   it("moves a save with its price", async () => {
     await trackProduct("Dewy Drops");
 
-    await merge();
+    await runMerge();
 
     expect(await db.select().from(savedProducts)).toMatchObject([
       { productId: target.id, priceAtSave: "16.00" },
@@ -184,7 +186,7 @@ describe("saves", () => {
   it("leaves one save to a user who had both", async () => {
     await createSave({ user: await trackProduct("Dew Serum"), product: source });
 
-    await merge();
+    await runMerge();
 
     expect(await db.select().from(savedProducts)).toMatchObject([{ priceAtSave: "20.00" }]);
   });
@@ -194,7 +196,7 @@ describe("saves", () => {
     const user = await createUser();
     await db.insert(removedSaves).values({ userId: user.id, productId: source.id, ...times });
 
-    await merge();
+    await runMerge();
 
     expect(await db.select().from(removedSaves)).toMatchObject([{ productId: target.id }]);
   });
@@ -202,14 +204,14 @@ describe("saves", () => {
   it("sends no alert for the lower price that the merge brings", async () => {
     await trackProduct("Dew Serum");
 
-    await merge();
+    await runMerge();
 
     expect(await runAlertCycle()).toEqual([]);
   });
 
   it("still alerts for a later drop", async () => {
     await trackProduct("Dew Serum");
-    await merge();
+    await runMerge();
 
     await importSource({ price: "14.00 USD" });
 
@@ -220,7 +222,7 @@ describe("saves", () => {
     await trackProduct("Dewy Drops");
     await importSource({ price: "14.00 USD" });
     expect(await runAlertCycle()).toHaveLength(1);
-    await merge();
+    await runMerge();
 
     await importSource({ price: "12.00 USD" });
 
@@ -231,7 +233,7 @@ describe("saves", () => {
     await importRows([{ title: "Dagg Serum", price: "200.00 SEK" }], { retailer: "Shop C" });
     await trackProduct("Dagg Serum");
 
-    await merge(await getProduct("Dagg Serum"));
+    await runMerge(await getProduct("Dagg Serum"));
 
     expect(await db.select().from(savedProducts)).toMatchObject([{ priceAtSave: "20.00" }]);
   });

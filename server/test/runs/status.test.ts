@@ -58,9 +58,9 @@ describe("output", () => {
   });
 
   it("shows an exceeded quota", async () => {
-    const { ingest, overrides } = await startWithCreators([buildChannel()]);
+    const { runIngestion, overrides } = await startWithCreators([buildChannel()]);
     overrides.set("/", replyWithError(403, "quotaExceeded"));
-    await ingest();
+    await runIngestion();
 
     const { stdout } = await showStatus();
 
@@ -95,9 +95,9 @@ describe("exit status", () => {
   );
 
   it("fails when ingestion completes but every poll fails", async () => {
-    const { ingest, overrides } = await startWithCreators([buildChannel()]);
+    const { runIngestion, overrides } = await startWithCreators([buildChannel()]);
     overrides.set("/", replyWithError(400, "keyInvalid"));
-    await ingest();
+    await runIngestion();
 
     expect((await showStatus()).errorMessage).toContain("no creator was polled successfully");
   });
