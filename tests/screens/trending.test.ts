@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { MS_PER_MINUTE } from "@/lib/time";
 import { createPage, createProduct } from "../support/factories";
 import { replyWithError, stallReply } from "../support/fake-api";
-import { pressControl, renderApp } from "../support/render-app";
+import { advanceTime, pressControl, renderApp, returnToForeground } from "../support/render-app";
 
 function renderTrending(reply) {
   return renderApp({ replies: { "GET /products": reply } });
@@ -71,6 +72,28 @@ it("shows a product once when two pages contain it", async () => {
 
   expect(screen.getByText("Hair Oil")).toBeVisible();
   expect(screen.getAllByText("Dew Serum")).toHaveLength(1);
+});
+
+it("keeps a refresh that is in progress when the list reaches its end", async () => {
+  const createFirstPage = (name) =>
+    createPage(
+      Array.from({ length: 100 }, (_, index) => createProduct({ id: `first-${index}`, name })),
+      "cursor-2",
+    );
+  const { api } = await renderTrending(createFirstPage("Stale Serum"));
+  const refreshDelayMs = 2000;
+  api.replies["GET /products"] = async ({ query }) => {
+    if (query.cursor) return createPage([]);
+    await new Promise((resolve) => setTimeout(resolve, refreshDelayMs));
+    return createFirstPage("Refreshed Serum");
+  };
+  await advanceTime(2 * MS_PER_MINUTE);
+  await returnToForeground();
+
+  fireEvent(screen.getAllByText("Stale Serum")[0], "endReached");
+  await advanceTime(refreshDelayMs);
+
+  expect(screen.getAllByText("Refreshed Serum")[0]).toBeVisible();
 });
 
 it("recovers from a rendering error", async () => {
